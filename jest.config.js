@@ -1,0 +1,42 @@
+const TRANSFORMED_PACKAGES = [
+	"react-native",
+	"@react-native",
+	"expo",
+	"@expo",
+	"@react-navigation",
+	"standard-navigation",
+	"@shopify",
+	"@gorhom",
+	"@exodus",
+	"lucide-react-native",
+];
+
+const sharedConfig = {
+	moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+	transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+	testPathIgnorePatterns: ["/node_modules/", "<rootDir>/e2e/"],
+};
+
+module.exports = {
+	testTimeout: 60_000,
+	projects: [
+		{
+			...sharedConfig,
+			displayName: "node",
+			testEnvironment: "node",
+			testMatch: ["**/*.test.ts"],
+		},
+		{
+			...sharedConfig,
+			displayName: "react-native",
+			preset: "jest-expo/ios",
+			resolver: "react-native-reanimated/jest/resolver",
+			testMatch: ["**/*.test.tsx"],
+			setupFiles: [
+				"react-native-gesture-handler/jestSetup",
+				"@shopify/flash-list/jestSetup",
+				"<rootDir>/dev/testing/jestSetup.ts",
+			],
+		},
+	],
+};

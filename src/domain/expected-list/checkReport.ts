@@ -1,0 +1,17 @@
+export type CheckStatus = "matched" | "missing" | "wrongCount" | "notOnList";
+
+export const CHECK_STATUS_LABELS: Record<CheckStatus, string> = {
+	matched: "OK",
+	missing: "Missing",
+	wrongCount: "Wrong count",
+	notOnList: "Not on list",
+};
+
+/** The comparison result of one distinct code. `expectedQuantity` is 0 for "notOnList". */
+export type CheckEntry = {
+	value: string;
+	description: string;
+	expectedQuantity: number;
+	scannedQuantity: number;
+	status: CheckStatus;
+};

@@ -1,0 +1,30 @@
+/** Formats an integer with comma thousands separators, without the cost of Intl. */
+export function formatInteger(value: number): string {
+	return String(value).replace(/\B(?=(\d{3})+$)/g, ",");
+}
+
+/** Formats `count` with the singular or plural noun: "1 row", "1,204 rows". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+	return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function countCodePoints(text: string): number {
+	return Array.from(text).length;
+}
+
+/** Truncates `text` to `maxLength` code points, so that no surrogate pair is split. */
+export function truncateText(text: string, maxLength: number): string {
+	return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join("");
+}
+
+const CONTROL_PICTURES_OFFSET = 0x2400;
+
+/** Replaces C0 control characters and DEL with their Unicode Control Pictures (GS becomes ␝). */
+export function formatVisibleText(text: string): string {
+	// biome-ignore lint/suspicious/noControlCharactersInRegex: control characters are the target.
+	return text.replace(/[\u0000-\u001f\u007f]/g, (character) =>
+		character === "\u007f"
+			? "␡"
+			: String.fromCharCode(CONTROL_PICTURES_OFFSET + character.charCodeAt(0)),
+	);
+}
