@@ -15,16 +15,10 @@ export type ExportTask = {
 const BLOCK_DURATION_MS = 12;
 const BLOCK_ITEM_COUNT = 1_000;
 
-/** Small enough that a batch of rows with the longest values does not overrun a block by much. */
-const BATCH_ITEM_COUNT = 8;
-
-/**
- * Calls `processBatch` for consecutive index ranges that cover `itemCount` items, and awaits
- * `endBlock` between blocks. `endIndex` is exclusive.
- */
+/** Calls `processItem` for each index below `itemCount`, and awaits `endBlock` between blocks. */
 export async function runInBlocks(
 	itemCount: number,
-	processBatch: (startIndex: number, endIndex: number) => void,
+	processItem: (index: number) => void,
 	endBlock: (completedItemCount: number) => Promise<void>,
 ): Promise<void> {
 	let index = 0;
@@ -33,20 +27,18 @@ export async function runInBlocks(
 		const deadlineMs = Date.now() + BLOCK_DURATION_MS;
 		const blockEndIndex = Math.min(index + BLOCK_ITEM_COUNT, itemCount);
 		do {
-			const batchEndIndex = Math.min(index + BATCH_ITEM_COUNT, blockEndIndex);
-			processBatch(index, batchEndIndex);
-			index = batchEndIndex;
+			processItem(index++);
 		} while (index < blockEndIndex && Date.now() < deadlineMs);
 	}
 }
 
-/** Runs `processBatch` over `rowCount` rows, reporting progress before each yield. */
+/** Calls `processRow` for each index below `rowCount`, reporting progress before each yield. */
 export function processRowsInBlocks(
 	rowCount: number,
 	task: ExportTask,
-	processBatch: (startIndex: number, endIndex: number) => void,
+	processRow: (rowIndex: number) => void,
 ): Promise<void> {
-	return runInBlocks(rowCount, processBatch, (completedRowCount) => {
+	return runInBlocks(rowCount, processRow, (completedRowCount) => {
 		task.onProgress?.({ phase: "rows", completedRowCount, rowCount });
 		return task.yieldToUi();
 	});

@@ -65,7 +65,7 @@ describe("a custom template", () => {
 		expect(await exportFileText(table)).toBe(`${BOM}Qty;Code\r\n1;"a;b"\r\n`);
 	});
 
-	it("writes the session name and a 1-based index across batches", async () => {
+	it("writes the session name and a 1-based index", async () => {
 		const columns = createColumns({ sessionName: "Session", index: "Index" });
 		const table = createTableFixture({ ...TEXT_TEMPLATE, columns }, createNumberedRows(30));
 		expect(await exportFileText(table)).toMatch(/^Aisle 4\t1\n.*\nAisle 4\t30\n$/s);

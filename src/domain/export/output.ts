@@ -1,6 +1,6 @@
 import type { ExportTask } from "./blocks";
 import { formatExportFileName } from "./names";
-import type { Cell, ExportTable } from "./table";
+import { type Cell, type ExportTable, getFirstRows } from "./table";
 import type { FileType } from "./template";
 import { createCsvFormat, createJsonFormat, createLineFormat } from "./textFormats";
 import { writeText, writeTextBytes, writeTextSync } from "./textWriter";
@@ -39,7 +39,7 @@ export function createExportPreview(
 	const rowCount = Math.min(table.rowCount, maxRowCount);
 	if (table.fileType === "xlsx") {
 		const header = table.includeHeader ? table.titles : null;
-		return { kind: "grid", rowCount, header, rows: table.getRows(0, rowCount) };
+		return { kind: "grid", rowCount, header, rows: getFirstRows(table, rowCount) };
 	}
 	const text = writeTextSync({ ...table, rowCount }, TEXT_FORMAT_FACTORIES[table.fileType](table));
 	return { kind: "text", rowCount, lines: text.split(/\r?\n/).slice(0, -1) };

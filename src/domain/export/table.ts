@@ -24,9 +24,13 @@ export type ExportTable = OutputOptions & {
 	name: string;
 	titles: string[];
 	rowCount: number;
-	/** Returns the rows from `startIndex` up to but excluding `endIndex`. */
-	getRows(startIndex: number, endIndex: number): Cell[][];
+	getRow(rowIndex: number): Cell[];
 };
+
+export function getFirstRows(table: ExportTable, maxRowCount: number): Cell[][] {
+	const length = Math.min(table.rowCount, maxRowCount);
+	return Array.from({ length }, (_, rowIndex) => table.getRow(rowIndex));
+}
 
 /** Replaces the options that do not apply to `template` with fixed values. */
 function resolveOutputOptions(template: ExportTemplate): OutputOptions {
@@ -56,10 +60,11 @@ function createTable<T>(
 		name,
 		titles: columns.map((column) => column.title),
 		rowCount: snapshot.length,
-		getRows: (startIndex, endIndex) =>
-			snapshot
-				.slice(startIndex, endIndex)
-				.map((item, offset) => columns.map((column) => column.readCell(item, startIndex + offset))),
+		getRow: (rowIndex) => {
+			const item = snapshot[rowIndex];
+			if (!item) throw new RangeError(`rowIndex ${rowIndex} is outside ${snapshot.length} rows`);
+			return columns.map((column) => column.readCell(item, rowIndex));
+		},
 	};
 }
 

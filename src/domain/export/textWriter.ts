@@ -2,31 +2,38 @@ import { type ExportTask, processRowsInBlocks, runInBlocks, startFinishingPhase 
 import type { ExportTable } from "./table";
 import type { TextFormat } from "./textFormats";
 
-function formatRows(table: ExportTable, format: TextFormat, startIndex: number, endIndex: number) {
-	return table
-		.getRows(startIndex, endIndex)
-		.map((cells, offset) => format.formatRow(cells, startIndex + offset === table.rowCount - 1))
-		.join("");
+/** In UTF-16 code units. Rows are encoded in chunks, because each `encode` call allocates. */
+const MIN_CHUNK_LENGTH = 8_192;
+
+function formatRowAt(table: ExportTable, format: TextFormat, rowIndex: number): string {
+	return format.formatRow(table.getRow(rowIndex), rowIndex === table.rowCount - 1);
 }
 
 /** Formats the whole of `table` in one block. */
 export function writeTextSync(table: ExportTable, format: TextFormat): string {
-	return format.header + formatRows(table, format, 0, table.rowCount) + format.footer;
+	const rows = Array.from({ length: table.rowCount }, (_, index) =>
+		formatRowAt(table, format, index),
+	);
+	return format.header + rows.join("") + format.footer;
 }
 
-async function writeChunks<Chunk>(
+/** Passes the document to `writeChunk` in pieces that end between rows. */
+async function writeChunks(
 	table: ExportTable,
 	format: TextFormat,
 	task: ExportTask,
-	createChunk: (text: string) => Chunk,
-): Promise<Chunk[]> {
-	const chunks = [createChunk(format.header)];
-	await processRowsInBlocks(table.rowCount, task, (startIndex, endIndex) => {
-		chunks.push(createChunk(formatRows(table, format, startIndex, endIndex)));
+	writeChunk: (chunk: string) => void,
+): Promise<void> {
+	let chunk = format.header;
+	await processRowsInBlocks(table.rowCount, task, (rowIndex) => {
+		chunk += formatRowAt(table, format, rowIndex);
+		if (chunk.length >= MIN_CHUNK_LENGTH) {
+			writeChunk(chunk);
+			chunk = "";
+		}
 	});
-	chunks.push(createChunk(format.footer));
+	writeChunk(chunk + format.footer);
 	await startFinishingPhase(table.rowCount, task);
-	return chunks;
 }
 
 export async function writeText(
@@ -34,7 +41,11 @@ export async function writeText(
 	format: TextFormat,
 	task: ExportTask,
 ): Promise<string> {
-	return (await writeChunks(table, format, task, String)).join("");
+	let text = "";
+	await writeChunks(table, format, task, (chunk) => {
+		text += chunk;
+	});
+	return text;
 }
 
 /** Returns the document in UTF-8. Encoding and concatenation also run in blocks. */
@@ -44,15 +55,16 @@ export async function writeTextBytes(
 	task: ExportTask,
 ): Promise<Uint8Array> {
 	const encoder = new TextEncoder();
-	const chunks = await writeChunks(table, format, task, (text) => encoder.encode(text));
+	const chunks: Uint8Array[] = [];
+	await writeChunks(table, format, task, (chunk) => chunks.push(encoder.encode(chunk)));
+
 	const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
 	let byteOffset = 0;
-	const copyChunks = (startIndex: number, endIndex: number) => {
-		for (const chunk of chunks.slice(startIndex, endIndex)) {
-			bytes.set(chunk, byteOffset);
-			byteOffset += chunk.length;
-		}
+	const copyChunk = (chunkIndex: number) => {
+		const chunk = chunks[chunkIndex] ?? [];
+		bytes.set(chunk, byteOffset);
+		byteOffset += chunk.length;
 	};
-	await runInBlocks(chunks.length, copyChunks, () => task.yieldToUi());
+	await runInBlocks(chunks.length, copyChunk, () => task.yieldToUi());
 	return bytes;
 }

@@ -1,7 +1,7 @@
 import type { CellObject, ColInfo, WorkSheet } from "xlsx";
 import { type ExportTask, processRowsInBlocks, startFinishingPhase } from "./blocks";
 import { formatSheetName } from "./names";
-import type { Cell, ExportTable } from "./table";
+import { type Cell, type ExportTable, getFirstRows } from "./table";
 
 /**
  * Matches what ST_Xstring (ECMA-376 Part 1, 22.9.2.19) must escape: an underscore that would start
@@ -31,7 +31,7 @@ const COLUMN_PADDING = 2;
 
 /** Widths are in characters. The default width of about 8 would clip an EAN-13. */
 function computeColumnWidths(table: ExportTable): ColInfo[] {
-	const sampleRows = [table.titles, ...table.getRows(0, WIDTH_SAMPLE_ROW_COUNT)];
+	const sampleRows = [table.titles, ...getFirstRows(table, WIDTH_SAMPLE_ROW_COUNT)];
 	return table.titles.map((_title, columnIndex) => {
 		const maxLength = Math.max(...sampleRows.map((cells) => String(cells[columnIndex]).length));
 		return { wch: Math.min(maxLength + COLUMN_PADDING, MAX_COLUMN_WIDTH) };
@@ -49,8 +49,8 @@ export function loadSheetJs(): typeof import("xlsx") {
 /** Returns an .xlsx file with one sheet. SheetJS blocks, and runs only in the finishing phase. */
 export async function writeWorkbook(table: ExportTable, task: ExportTask): Promise<Uint8Array> {
 	const sheetRows = table.includeHeader ? [table.titles.map(createCellObject)] : [];
-	await processRowsInBlocks(table.rowCount, task, (startIndex, endIndex) => {
-		sheetRows.push(...table.getRows(startIndex, endIndex).map((row) => row.map(createCellObject)));
+	await processRowsInBlocks(table.rowCount, task, (rowIndex) => {
+		sheetRows.push(table.getRow(rowIndex).map(createCellObject));
 	});
 	await startFinishingPhase(table.rowCount, task);
 
