@@ -10,9 +10,10 @@ const SCIENTIFIC_NOTATION = /^\d+([.,]\d+E\+?|E\+)\d+$/i;
 const SPREADSHEET_ERROR = /^#(#{2,}|N\/A|NV|[A-Z]+!|NAME\?|DIV\/0!)$/;
 const PIECE_UNIT =
 	/^[x×]\s*|\s*([x×]|pcs?|pces?|pi[eè]ces?|ea|each|units?|items?|st|stk|stck|stück|stuks?|uds?|un|unid|unidades|unités?|pz|pezzi|szt|ks|kpl|db|buc|шт)\.?$/gi;
+const MAX_QUANTITY_TEXT_LENGTH = 30;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** Digits, optionally in groups of three, and then optionally a fraction of zeros. */
-const WHOLE_NUMBER = /^\+?(\d+|[1-9]\d{0,2}([\s'’.,])\d{3}(?:\2\d{3})*)(?:[.,]0+)?$/;
+const WHOLE_NUMBER = /^\+?(\d+|[1-9]\d{0,2}([\s'’.,])\d{3}(?:\2\d{3})*(?!\2))(?:[.,]0+)?$/;
 
 /** Removes padding and the wrappers that keep a spreadsheet cell as text: ="0012" and '0012. */
 export function cleanCell(cell: string): string {
@@ -29,9 +30,19 @@ export function isGtin(text: string): boolean {
 	return /^(\d{8}|\d{11,14})$/.test(text) && hasValidCheckDigit(text);
 }
 
+/** The length check bounds the cost of PIECE_UNIT, which backtracks over whitespace. */
+function removeUnit(text: string): string {
+	return text.length > MAX_QUANTITY_TEXT_LENGTH ? text : text.replace(PIECE_UNIT, "");
+}
+
 /** Tests for a number in any notation, valid as a quantity or not. */
 export function isNumberLike(text: string): boolean {
-	return /^[+-]?\d[\d\s'’.,]*$/.test(text.replace(PIECE_UNIT, ""));
+	return /^[+-]?\d[\d\s'’.,]*$/.test(removeUnit(text));
+}
+
+/** Tests for a single token that has a digit, as nearly every code does. */
+export function isIdentifier(text: string): boolean {
+	return /\d/.test(text) && !/\s/.test(text);
 }
 
 export function isScientificNotation(text: string): boolean {
@@ -41,15 +52,23 @@ export function isScientificNotation(text: string): boolean {
 /** Returns the integer that `text` spells, or null. An ambiguous number gives null. */
 export function parseWholeNumber(text: string): number | null {
 	if (/^\d+$/.test(text)) return Number(text);
-	const numberText = text.replace(PIECE_UNIT, "");
+	if (isScientificNotation(text)) return parseScientificNotation(text);
+	const numberText = removeUnit(text);
 	const digits = AMBIGUOUS_NUMBER.test(numberText) ? undefined : WHOLE_NUMBER.exec(numberText)?.[1];
 	return digits === undefined ? null : Number(digits.replace(/\D/g, ""));
+}
+
+/** "1.2E+01" is 12, but "1.2E+03" can be any number that rounds to it, and gives null. */
+function parseScientificNotation(text: string): number | null {
+	const value = Number(text.replace(",", "."));
+	const digitCount = text.replace(/E.*|\D/gi, "").length;
+	return Number.isInteger(value) && value < 10 ** digitCount ? value : null;
 }
 
 export function parseQuantity(text: string, lineNumber: number): number {
 	const quantity = parseWholeNumber(text);
 	if (quantity !== null && quantity <= MAX_QUANTITY) return quantity;
-	const numberText = text.replace(PIECE_UNIT, "");
+	const numberText = removeUnit(text);
 	throw createLineError(
 		lineNumber,
 		AMBIGUOUS_NUMBER.test(numberText)
@@ -77,6 +96,7 @@ function findCodeProblem(text: string): string | null {
 	if (isScientificNotation(text)) return `was shortened by a spreadsheet and lost digits. ${fix}`;
 	if (text.endsWith(DATE_CELL_SUFFIX)) return `was turned into a date by a spreadsheet. ${fix}`;
 	if (SPREADSHEET_ERROR.test(text)) return "is a spreadsheet error. Correct that cell.";
+	if (/^([-–—?]|n\/a)$/i.test(text)) return "is a placeholder. Add the code, or remove the line.";
 	if (text.includes("\ufffd")) return "has unreadable characters. Save the list as CSV UTF-8.";
 	if (text.length > MAX_VALUE_LENGTH) {
 		return `is longer than ${formatInteger(MAX_VALUE_LENGTH)} characters. Put each code on its own line.`;

@@ -34,10 +34,10 @@ const WORD_PATTERNS = {
 	shipped: `expected shipped ship delivered packed soll.* geliefert.* liefer.* livree livre
 		enviada entregada spedita geleverd`,
 	ordered: "ordered bestell.* commandee pedida ordinata besteld",
-	amount: "amount stock bestand total",
+	amount: "amount stock bestand",
 	value: "value values wert valeur valor",
 	note: "note notes comment comments remark remarks details bemerkung notiz",
-	filler: "of de du des di del la a at in on hand unit list s 8 12 13 14",
+	filler: "total of de du des di del la a at in on hand unit list s 8 12 13 14",
 };
 
 type WordKind = keyof typeof WORD_PATTERNS;
@@ -51,7 +51,8 @@ const MAX_TITLE_LENGTH = 60;
 
 /**
  * What a title says about its column. Among columns with the same role, the highest `priority`
- * is mapped. An "article" column ("Item") holds codes, descriptions or positions.
+ * is mapped; priority 0 ("Qty per box", "Total") is a guess that needs confirmation.
+ * An "article" column ("Item") holds codes, descriptions or positions.
  */
 export type TitleMeaning = {
 	role: "code" | "quantity" | "description" | "article" | "other";
@@ -77,10 +78,13 @@ export function getTitleMeaning(title: string): TitleMeaning | null {
 	const words = splitWords(title);
 	const kinds = new Set(words.flatMap(getWordKinds));
 	if (kinds.has("quantity") && words.includes("order")) return { role: "quantity", priority: 2 };
-	if (kinds.has("other")) return { role: "other", priority: 0 };
+	if (kinds.has("other")) {
+		return { role: kinds.has("quantity") ? "quantity" : "other", priority: 0 };
+	}
 	if (kinds.has("barcode")) return { role: "code", priority: 5 };
 	if (kinds.has("quantity")) {
-		return { role: "quantity", priority: kinds.has("shipped") ? 4 : kinds.has("ordered") ? 2 : 3 };
+		if (kinds.has("ordered")) return { role: "quantity", priority: 2 };
+		return { role: "quantity", priority: kinds.has("shipped") ? 4 : 3 };
 	}
 	if (kinds.has("description")) return { role: "description", priority: 3 };
 	if (kinds.has("code")) return { role: "code", priority: kinds.has("article") ? 3 : 4 };
@@ -92,6 +96,7 @@ export function getTitleMeaning(title: string): TitleMeaning | null {
 	if (kinds.has("note")) return { role: "description", priority: 1 };
 	if (kinds.has("article")) return { role: "article", priority: 2 };
 	if (kinds.has("amount")) return { role: "quantity", priority: 1 };
+	if (words.includes("total")) return { role: "quantity", priority: 0 };
 	if (kinds.has("value") || kinds.has("number")) return { role: "code", priority: 1 };
 	return null;
 }

@@ -1,11 +1,10 @@
-import { isGtin, isNumberLike } from "./cellValues";
-import { findTableStart } from "./findHeader";
+import { isIdentifier } from "./cellValues";
+import { findTableStart, isCaptionRow } from "./findHeader";
 import { createEmptyListError } from "./listLimits";
 import {
 	createLineError,
 	formatRowExcerpt,
 	getCell,
-	getFilledCells,
 	type ListRow,
 	type ListTable,
 } from "./listTable";
@@ -56,15 +55,12 @@ function findFilledColumns(rows: ListRow[], columnCount: number): number[] {
 	return [...indexes].sort((first, second) => first - second);
 }
 
-/** Tests whether `row` has its numbers and its codes in the same columns as `itemRow`. */
+/** Tests whether a row above the header resembles `itemRow`, as after sorting a whole sheet. */
 function hasSameShape(row: ListRow, itemRow: ListRow): boolean {
-	if (getFilledCells(itemRow).length === 1) return row.cells.some(isGtin);
-	return itemRow.cells.every((cell, index) => {
-		const otherCell = getCell(row, index);
-		if (isNumberLike(cell)) return /^\S*\d\S*$/.test(otherCell);
-		return (
-			cell === "" ||
-			(otherCell !== "" && (/\s/.test(cell) || /\d/.test(otherCell) || !/\d/.test(cell)))
-		);
-	});
+	if (isCaptionRow(row)) return false;
+	return itemRow.cells.every(
+		(cell, index) =>
+			(cell === "") === (getCell(row, index) === "") &&
+			(!isIdentifier(cell) || isIdentifier(getCell(row, index))),
+	);
 }

@@ -1,16 +1,16 @@
-import { isNumberLike } from "./cellValues";
+import { isIdentifier, isNumberLike } from "./cellValues";
 import { getTitleMeaning, isKnownTitle } from "./columnTitles";
-import { DETECTION_ROW_COUNT, getCell, getFilledCells, type ListRow } from "./listTable";
+import { DETECTION_ROW_COUNT, getCell, getFilledCells, isTypical, type ListRow } from "./listTable";
 
-/** `titleCount` is the number of known titles in the row at `rowIndex`. */
-export type KnownHeader = { rowIndex: number; titleCount: number };
+/** `score` counts the known titles of the row, plus 1 if it has both a code and a quantity. */
+export type KnownHeader = { rowIndex: number; score: number };
 
 function hasDigit(text: string): boolean {
 	return /\d/.test(text);
 }
 
 /** Returns 0 for a row that cannot be a header, such as an item or "Order no.; 88213". */
-function countKnownTitles(row: ListRow): number {
+function scoreHeaderRow(row: ListRow): number {
 	const cells = getFilledCells(row);
 	const hasValueCell = cells.some((cell) => isNumberLike(cell) || /\d{5}/.test(cell));
 	if (hasValueCell && cells.length < 3) return 0;
@@ -24,34 +24,38 @@ function countKnownTitles(row: ListRow): number {
 
 /** Finds the first of the leading rows that has the most known column titles. */
 export function findKnownHeader(rows: ListRow[]): KnownHeader | null {
-	const titleCounts = rows.slice(0, DETECTION_ROW_COUNT).map(countKnownTitles);
-	const titleCount = Math.max(0, ...titleCounts);
-	if (titleCount === 0) return null;
-	let rowIndex = titleCounts.indexOf(titleCount);
-	// A title such as "Barcode list" directly above the header has the same count.
-	while (titleCounts[rowIndex + 1] === titleCount) rowIndex++;
-	return { rowIndex, titleCount };
+	const scores = rows.slice(0, DETECTION_ROW_COUNT).map(scoreHeaderRow);
+	const score = Math.max(0, ...scores);
+	if (score === 0) return null;
+	let rowIndex = scores.indexOf(score);
+	// A title such as "Barcode list" directly above the header has the same score.
+	while (scores[rowIndex + 1] === score) rowIndex++;
+	return { rowIndex, score };
 }
 
 /** Tests for a row with a single cell that reads as words rather than as a code. */
 export function isCaptionRow(row: ListRow): boolean {
 	const [cell = "", ...otherCells] = getFilledCells(row);
-	return otherCells.length === 0 && /^\D*[a-z\u00c0-\uffff]\D*$|[a-zA-Z:#]\s/.test(cell);
+	if (otherCells.length > 0) return false;
+	return /[a-z:#]\s/i.test(cell) || (!hasDigit(cell) && /[a-z\u00c0-\uffff]/.test(cell));
 }
 
-/** Tests whether `row` has only words, above columns that have only numbers. */
+/** Tests whether `row` has only words, above a column of numbers or codes. */
 function isUnknownHeader(row: ListRow, bodyRows: ListRow[]): boolean {
+	const [nextRow] = bodyRows;
 	const cells = getFilledCells(row);
-	if (bodyRows.length === 0 || cells.some(isNumberLike)) return false;
-	const isAbove = (test: (cell: string) => boolean, index: number) =>
-		bodyRows.filter((bodyRow) => test(getCell(bodyRow, index))).length > bodyRows.length * 0.6;
-	if (cells.length === 1) {
-		const index = row.cells.findIndex((cell) => cell !== "");
-		return isCaptionRow(row) && isAbove((cell) => /^\d+$/.test(cell), index);
-	}
+	if (!nextRow) return false;
+	const isAboveColumn = (predicate: (cell: string) => boolean) =>
+		row.cells.some(
+			(cell, index) =>
+				cell !== "" && isTypical(bodyRows, (bodyRow) => predicate(getCell(bodyRow, index))),
+		);
+	if (cells.length > 1) return !cells.some(hasDigit) && isAboveColumn(isIdentifier);
+	// A single cell can be a code, so it takes more evidence: numbers below it, or an empty line.
+	const isAboveEmptyLine = nextRow.lineNumber > row.lineNumber + 1;
 	return (
-		!cells.some(hasDigit) &&
-		row.cells.some((cell, index) => cell !== "" && isAbove(hasDigit, index))
+		isCaptionRow(row) &&
+		isAboveColumn((cell) => (isAboveEmptyLine ? isIdentifier(cell) : /^\d+$/.test(cell)))
 	);
 }
 
@@ -61,7 +65,7 @@ export function findTableStart(rows: ListRow[]): { rowIndex: number; isHeader: b
 	const firstWideRowIndex = leadingRows.findIndex((row) => getFilledCells(row).length > 1);
 	const knownHeader = findKnownHeader(leadingRows);
 	// A header with one cell above wider rows is a title ("Barcodes").
-	if (knownHeader && (firstWideRowIndex <= knownHeader.rowIndex || knownHeader.titleCount > 1)) {
+	if (knownHeader && (firstWideRowIndex <= knownHeader.rowIndex || knownHeader.score > 1)) {
 		return { rowIndex: knownHeader.rowIndex, isHeader: true };
 	}
 	const rowIndex = firstWideRowIndex < 0 ? 0 : leadingRows.findIndex((row) => !isCaptionRow(row));

@@ -39,6 +39,11 @@ export function getFilledCells(row: ListRow): string[] {
 	return row.cells.filter((cell) => cell !== "");
 }
 
+/** Tests whether `predicate` holds for at least half of `values`. */
+export function isTypical<T>(values: T[], predicate: (value: T) => boolean): boolean {
+	return values.filter(predicate).length >= values.length / 2;
+}
+
 export function getColumnPreviews(table: ListTable, hasHeader: boolean): ColumnPreview[] {
 	const sampleRows = table.rows.slice(hasHeader ? 1 : 0).slice(0, PREVIEW_ROW_COUNT);
 	return (table.rows[0]?.cells ?? []).map((cell, index) => ({

@@ -1,7 +1,9 @@
+import escapeRegExp from "lodash/escapeRegExp";
 import Papa from "papaparse";
 import {
 	cleanCell,
 	isGtin,
+	isIdentifier,
 	isNumberLike,
 	isScientificNotation,
 	removeNumberFormat,
@@ -12,7 +14,9 @@ import {
 	createLineError,
 	DETECTION_ROW_COUNT,
 	formatExcerpt,
+	getCell,
 	getFilledCells,
+	isTypical,
 	type ListRow,
 } from "./listTable";
 
@@ -31,7 +35,11 @@ export function parseDelimitedText(sourceText: string): ListRow[] {
 	const separatorLine = /^"?sep=([^\r\n])"?[,;\t]*(?=[\r\n])/i.exec(sourceText);
 	const text = sourceText.slice(separatorLine?.[0].length ?? 0);
 	const delimiter = separatorLine?.[1] ?? detectDelimiter(text.slice(0, DETECTION_TEXT_LENGTH));
-	const { rows, quoteErrorLineNumber } = parseRows(text, delimiter, MAX_SOURCE_ROW_COUNT + 1);
+	const { rows, quoteErrorLineNumber } = parseRows(
+		trimEmptyRows(text, delimiter),
+		delimiter,
+		MAX_SOURCE_ROW_COUNT + 1,
+	);
 	if (quoteErrorLineNumber !== null) {
 		const line = text.split(LINE_ENDING, quoteErrorLineNumber).pop() ?? "";
 		throw createLineError(
@@ -41,6 +49,14 @@ export function parseDelimitedText(sourceText: string): ListRow[] {
 	}
 	if (rows.length > MAX_SOURCE_ROW_COUNT) throw createRowLimitError();
 	return delimiter === NO_DELIMITER ? splitAtSpaces(rows) : rows;
+}
+
+/** Excel writes a row of delimiters for each formatted row, which can be a million of them. */
+function trimEmptyRows(text: string, delimiter: string): string {
+	const emptyCharacters = `${delimiter}\r\n`;
+	let endIndex = text.length;
+	while (endIndex > 0 && emptyCharacters.includes(text.charAt(endIndex - 1))) endIndex--;
+	return text.slice(0, endIndex);
 }
 
 /** Stops after `maxRowCount` non-empty rows, or at the first malformed quote. */
@@ -54,7 +70,10 @@ function parseRows(text: string, delimiter: string, maxRowCount: number): Parsed
 		lineEndings ??= text.match(LINE_ENDING) ?? [];
 		return lineEndings[lineIndex++] ?? "\n";
 	};
-	Papa.parse<string[]>(text.replace(/\r\n?/g, "\n"), {
+	// Papa Parse also takes a quote after a space (`12, "Pen, blue"`) for part of the cell.
+	const paddedQuote = new RegExp(`(${escapeRegExp(delimiter)}) +"(?!")`, "g");
+	const csvText = text.includes(`${delimiter} "`) ? text.replace(paddedQuote, '$1"') : text;
+	Papa.parse<string[]>(csvText.replace(/\r\n?/g, "\n"), {
 		delimiter,
 		newline: "\n",
 		// The fast mode splits the whole text before the first step.
@@ -88,60 +107,55 @@ function detectDelimiter(sampleText: string): string {
 		});
 	const [headerCandidate] = candidates
 		.filter(({ isHeaderSplit }) => isHeaderSplit)
-		.sort((first, second) => (second.header?.titleCount ?? 0) - (first.header?.titleCount ?? 0));
+		.sort((first, second) => (second.header?.score ?? 0) - (first.header?.score ?? 0));
 	if (headerCandidate) return headerCandidate.delimiter;
-	// Under a header with one column, only a tab separates.
-	const shapeCandidate = candidates.find(
-		({ delimiter, rows, header }) => (delimiter === "\t" || !header) && hasColumns(rows, delimiter),
+	const shapeCandidate = candidates.find(({ delimiter, rows, header }) =>
+		hasColumns(rows, delimiter, header !== null),
 	);
 	return shapeCandidate?.delimiter ?? NO_DELIMITER;
 }
 
 /** Tests whether `delimiter` separates columns in `rows`, rather than being part of the codes. */
-function hasColumns(rows: ListRow[], delimiter: string): boolean {
+function hasColumns(rows: ListRow[], delimiter: string, hasSingleTitle: boolean): boolean {
 	const splitRows = rows.filter(({ cells }) => {
 		const line = cells.join(delimiter);
 		return cells.length > 1 && !isScientificNotation(line) && removeNumberFormat(line) === line;
 	});
-	const unsplitRowCount = rows.filter((row) => row.cells.length === 1 && !isCaptionRow(row)).length;
 	if (splitRows.length === 0) return false;
-	if (delimiter === "\t") return true;
-	const tableRows = splitRows.filter((row) => {
-		const [firstCell = "", ...otherCells] = getFilledCells(row);
-		// Payloads such as Wi-Fi settings and URLs have separators of their own.
-		if (/^[a-z]+:\S/i.test(firstCell) && !otherCells.some(isNumberLike)) return false;
-		return (
-			otherCells.length === 0 ||
-			isNumberLike(firstCell) ||
-			otherCells.some(
-				(cell) => isNumberLike(cell) || /^[^=]*[a-z\u00c0-\uffff]{2}[^=]*$/.test(cell),
-			)
-		);
-	});
+	if (delimiter === "\t" || isTypical(splitRows, ({ cells }) => cells.some(isGtin))) return true;
+	const unsplitRows = rows.filter((row) => row.cells.length === 1 && !isCaptionRow(row));
 	return (
-		tableRows.length > splitRows.length / 2 &&
-		(splitRows.length >= unsplitRowCount || splitRows.some(({ cells }) => cells.some(isGtin)))
+		!hasSingleTitle && splitRows.length >= unsplitRows.length && isTypical(splitRows, isItemLike)
+	);
+}
+
+/** Tests for a code followed by a number or by words. */
+function isItemLike(row: ListRow): boolean {
+	const [firstCell = "", ...otherCells] = getFilledCells(row);
+	// URLs and payloads such as Wi-Fi settings have separators of their own.
+	if (/^[a-z]+:\S/i.test(firstCell)) return otherCells.some((cell) => /^\d+$/.test(cell));
+	const hasWord = (cell: string) => /[a-z\u00c0-\uffff]{2}/.test(cell) && !cell.includes("=");
+	return (
+		otherCells.length === 0 ||
+		isNumberLike(firstCell) ||
+		otherCells.some((cell) => isNumberLike(cell) || hasWord(cell))
 	);
 }
 
 /** Splits columns that are aligned with spaces, and lines typed as "4006381333931 12 Pens". */
 function splitAtSpaces(rows: ListRow[]): ListRow[] {
-	const lines = rows.slice(0, DETECTION_ROW_COUNT).map(({ cells }) => cells[0] ?? "");
-	const isMajority = (test: (line: string) => boolean) =>
-		lines.filter(test).length >= lines.length / 2;
-	const splitRows = (split: (line: string) => string[]) =>
-		rows.map(({ lineNumber, cells }) => ({ lineNumber, cells: split(cells[0] ?? "") }));
-
-	if (isMajority((line) => line.includes("  "))) return splitRows((line) => line.split(/ {2,}/));
-	if (isMajority((line) => line.includes(" ") && isGtin(line.slice(0, line.indexOf(" "))))) {
-		return splitRows(
-			(line) =>
-				/^(\S+) +(?:x )?(\S*\d\S*)(?: +(.*))?$/
-					.exec(line)
-					?.slice(1)
-					.map((cell = "") => cell) ??
-				/^(\d+)() +(.*)$/.exec(line)?.slice(1) ?? [line],
-		);
+	const lines = rows.slice(0, DETECTION_ROW_COUNT).map((row) => getCell(row, 0));
+	const splitRows = (splitLine: (line: string) => string[]) =>
+		rows.map((row) => ({ ...row, cells: splitLine(getCell(row, 0)) }));
+	if (isTypical(lines, (line) => line.includes("  "))) {
+		return splitRows((line) => line.split(/ {2,}/));
 	}
-	return rows;
+	const startsWithGtin = (line: string) => isGtin(/^(\d+) /.exec(line)?.[1] ?? "");
+	return isTypical(lines, startsWithGtin) ? splitRows(splitTypedLine) : rows;
+}
+
+function splitTypedLine(line: string): string[] {
+	const [code = "", quantity = "", ...words] = line.replace(/^(\S+) x /, "$1 ").split(/ +/);
+	if (isNumberLike(quantity)) return [code, quantity, words.join(" ")];
+	return isIdentifier(code) ? [code, "", line.slice(code.length).trim()] : [line];
 }

@@ -26,7 +26,7 @@ export function isTotalRow(row: ListRow): boolean {
 
 /** Tests for text that reads as a heading or a remark: "Pallet 2", "Signature:". */
 function isProse(text: string): boolean {
-	return /[a-z\u00c0-\uffff].*\s|:$|^[-=_*\s]{3,}$/.test(text.slice(0, 100));
+	return /[a-z\u00c0-\uffff].*\s|:$|^[-=_*`\s]{3,}$/.test(text.slice(0, 100));
 }
 
 /**
@@ -78,6 +78,8 @@ function createRemarkRowTest(bodyRows: ListRow[], { codeIndex, quantityIndex }: 
 	return (row: ListRow): boolean => {
 		const code = getCell(row, codeIndex);
 		const [firstCell = "", ...otherCells] = getFilledCells(row);
+		// A row of units or rules below the header: "-", "[pcs]", "€".
+		if (row.cells.every((cell) => /^([-=$€£%]*|\[\D*\]|\(\D*\)|pcs)$/.test(cell))) return true;
 		if (code === "") return otherCells.length === 0 || firstCell.endsWith(":");
 		return allowsRemarks && isProse(code) && (otherCells.length === 0 || firstCell.endsWith(":"));
 	};
