@@ -11,12 +11,8 @@ import {
 	REPEAT_TIMEOUT_MS,
 } from "./presence";
 import { ReadConfirmer } from "./ReadConfirmer";
-import { createRegion, getBounds, hasPosition, isSamePosition, type Region } from "./region";
-import {
-	reinstateDetectedTracks,
-	supersedeReplacedTracks,
-	supersedeUndetectedTracks,
-} from "./supersession";
+import { addDistinctRegion, getBounds, hasPosition, type Region } from "./region";
+import { suspendAfterNewLabel, suspendAmbiguousTracks, suspendReplacedTracks } from "./suspension";
 import {
 	createTrack,
 	createTrackedCode,
@@ -69,7 +65,7 @@ export class DetectionTracker {
 		this.updateMatchedTracks(otherCodes, viewSize);
 		for (const code of detectedCodes) this.trackUnmatchedDetections(code, viewSize);
 		const enteredCodes = this.confirmCodes(detectedCodes, viewSize);
-		this.bridgeDropouts(detectedCodes, viewSize);
+		this.bridgeDropouts(detectedCodes, frame.detections.length, viewSize);
 		this.removeExpiredTracks();
 		return { enteredCodes, labels: this.getVisibleLabels(viewSize) };
 	}
@@ -78,7 +74,10 @@ export class DetectionTracker {
 	pause(): void {
 		this.clock.pause();
 		this.pausedAtMs = this.clock.nowMs;
-		for (const track of this.tracks) track.region = null;
+		this.codesByKey.forEach((code) => {
+			code.tracks = [createTrack(this.nextTrackId++, null, this.pausedAtMs)];
+		});
+		this.tracks = Array.from(this.codesByKey.values()).flatMap((code) => code.tracks);
 	}
 
 	/** Returns the codes of this frame, each with its distinct positions in `detectedRegions`. */
@@ -101,37 +100,39 @@ export class DetectionTracker {
 
 	private updateMatchedTracks(codes: TrackedCode[], viewSize: Size): void {
 		const { nowMs } = this.clock;
-		const matches = codes.flatMap(({ tracks, detectedRegions }) =>
-			matchTracks(tracks, detectedRegions, this.clock, viewSize),
-		);
+		const matches = codes.flatMap((code) => {
+			const codeMatches = matchTracks(code.tracks, code.detectedRegions, this.clock, viewSize);
+			suspendAmbiguousTracks(code.tracks, codeMatches, this.clock);
+			return codeMatches;
+		});
 		this.motionModel.correct(this.tracks, matches, viewSize);
 		for (const match of matches) {
-			updateRelativeVelocity(match, nowMs);
+			updateRelativeVelocity(match, this.clock);
 			recordDetection(match.track, match.detected, nowMs);
 		}
 	}
 
 	private trackUnmatchedDetections(code: TrackedCode, viewSize: Size): void {
 		const { tracks, detectedRegions } = code;
-		reinstateDetectedTracks(tracks, this.clock.nowMs);
+		suspendReplacedTracks(tracks, detectedRegions, this.clock.nowMs);
 		if (detectedRegions.length === 0) this.startTrack(code, null, viewSize);
 		for (const region of detectedRegions) {
 			if (!tracks.some((track) => track.region === region)) this.startTrack(code, region, viewSize);
 		}
 	}
 
+	/** Starts a track at `region`. It continues the code's track without a position, if any. */
 	private startTrack(code: TrackedCode, region: Region | null, viewSize: Size): void {
 		const { nowMs } = this.clock;
 		let track = code.tracks.find((candidate) => !candidate.region);
 		if (track) {
-			recordDetection(track, region, nowMs);
-			track.supersededBy = null;
+			Object.assign(track, createTrack(track.id, region, nowMs));
 		} else {
 			track = createTrack(this.nextTrackId++, region, nowMs);
 			code.tracks.push(track);
 			this.tracks.push(track);
 		}
-		supersedeUndetectedTracks(code.tracks, track, this.clock, viewSize);
+		suspendAfterNewLabel(code.tracks, track, this.clock, viewSize);
 	}
 
 	/** Records a read of each unconfirmed code, and returns those that it confirms. */
@@ -144,13 +145,17 @@ export class DetectionTracker {
 			this.readConfirmer.recordRead(code, trackedCodes, viewSize);
 			if (!code.isConfirmed) continue;
 			enteredCodes.push({ value: code.value, symbology: code.symbology });
-			for (const track of code.tracks)
-				supersedeReplacedTracks(this.tracks, track, this.clock.nowMs);
+			suspendReplacedTracks(this.tracks, code.detectedRegions, this.clock.nowMs);
 		}
 		return enteredCodes;
 	}
 
-	private bridgeDropouts(detectedCodes: TrackedCode[], viewSize: Size): void {
+	/** Renews the undetected tracks that count as in the frame. */
+	private bridgeDropouts(
+		detectedCodes: TrackedCode[],
+		detectionCount: number,
+		viewSize: Size,
+	): void {
 		const { pausedAtMs } = this;
 		const { nowMs } = this.clock;
 		const isSameScene = detectedCodes.some((code) => code.firstDetectedAtMs <= pausedAtMs);
@@ -159,7 +164,7 @@ export class DetectionTracker {
 			const isInFrame =
 				track.detectedAtMs <= pausedAtMs
 					? isAssumedInFrame(nowMs - pausedAtMs, isSameScene)
-					: isPredictedInFrame(track, nowMs, viewSize);
+					: isPredictedInFrame(track, nowMs, detectionCount, viewSize);
 			if (isInFrame) track.inFrameAtMs = nowMs;
 		}
 	}
@@ -167,11 +172,11 @@ export class DetectionTracker {
 	/** Removes the tracks that have left the frame. A code without tracks counts again. */
 	private removeExpiredTracks(): void {
 		const expiryMs = this.clock.nowMs - REPEAT_TIMEOUT_MS;
-		const isActive = (track: Track) => track.inFrameAtMs > expiryMs;
-		if (this.tracks.every(isActive)) return;
-		this.tracks = this.tracks.filter(isActive);
+		const isLive = (track: Track) => track.inFrameAtMs > expiryMs;
+		if (this.tracks.every(isLive)) return;
+		this.tracks = this.tracks.filter(isLive);
 		this.codesByKey.forEach((code, key) => {
-			code.tracks = code.tracks.filter(isActive);
+			code.tracks = code.tracks.filter(isLive);
 			if (code.tracks.length === 0) this.codesByKey.delete(key);
 		});
 	}
@@ -188,15 +193,5 @@ export class DetectionTracker {
 			}
 		});
 		return labels;
-	}
-}
-
-/** Adds `bounds` to `regions`. Of several reports of one label, the largest is kept. */
-function addDistinctRegion(regions: Region[], bounds: Bounds): void {
-	const region = createRegion(bounds);
-	const duplicate = regions.find((other) => isSamePosition(region, other));
-	if (!duplicate) regions.push(region);
-	else if (region.width + region.height > duplicate.width + duplicate.height) {
-		Object.assign(duplicate, region);
 	}
 }

@@ -38,14 +38,16 @@ export class MotionModel {
 	 * say nothing about it: the camera may have moved anywhere between the two.
 	 */
 	correct(tracks: Track[], matches: Match[], viewSize: Size): void {
-		const { nowMs } = this.clock;
+		const { nowMs, continuousSinceMs } = this.clock;
 		const locationTimes = new Set(matches.map(({ track }) => track.locatedAtMs));
 		locationTimes.delete(nowMs);
 		for (const locatedAtMs of Array.from(locationTimes).sort((first, second) => second - first)) {
 			const transform = estimateTransform(
 				matches.filter(({ track }) => track.locatedAtMs === locatedAtMs),
 			);
-			if (this.measuredAtMs < nowMs) this.updateVelocity(transform, nowMs - locatedAtMs, viewSize);
+			if (this.measuredAtMs < nowMs && locatedAtMs >= continuousSinceMs) {
+				this.updateVelocity(transform, nowMs - locatedAtMs, viewSize);
+			}
 			for (const track of tracks) {
 				if (track.locatedAtMs !== locatedAtMs || !track.region) continue;
 				applyTransform(track.region, transform);
@@ -69,8 +71,12 @@ function getCommonShift(centerShift: number, sizeChange: number): number {
 }
 
 /** Updates a track's relative velocity from the error that remains after the camera correction. */
-export function updateRelativeVelocity({ track, predicted, detected }: Match, nowMs: number): void {
-	const elapsedMs = nowMs - track.detectedAtMs;
+export function updateRelativeVelocity(
+	{ track, predicted, detected }: Match,
+	clock: FrameClock,
+): void {
+	if (track.detectedAtMs < clock.continuousSinceMs) return;
+	const elapsedMs = clock.nowMs - track.detectedAtMs;
 	const windowMs = elapsedMs + RELATIVE_VELOCITY_SMOOTHING_MS;
 	const shiftX = getCommonShift(detected.x - predicted.x, detected.width - predicted.width);
 	const shiftY = getCommonShift(detected.y - predicted.y, detected.height - predicted.height);

@@ -8,19 +8,29 @@ import type { Track } from "./track";
 export const REPEAT_TIMEOUT_MS = 1500;
 /** The longest dropout that is bridged while detected neighbors place a label in the view. */
 const MAX_PREDICTION_MS = 8000;
+/** ML Kit reports at most this many codes in a frame, and may omit the others indefinitely. */
+const DETECTOR_CAPACITY = 10;
+const MAX_PREDICTION_AT_CAPACITY_MS = 60_000;
 /** The time after a pause in which the camera may still be focusing. */
 const REFOCUS_DURATION_MS = 1000;
 
 function isPredictedInView(track: Track, viewSize: Size): boolean {
 	const { region } = track;
-	return !!region && !track.supersededBy && isInView(region.x, region.y, viewSize);
+	return !!region && !track.isSuspended && isInView(region.x, region.y, viewSize);
 }
 
 /** Tests whether the undetected `track` counts as in the frame, as under glare. */
-export function isPredictedInFrame(track: Track, nowMs: number, viewSize: Size): boolean {
+export function isPredictedInFrame(
+	track: Track,
+	nowMs: number,
+	detectionCount: number,
+	viewSize: Size,
+): boolean {
+	const maxPredictionMs =
+		detectionCount === DETECTOR_CAPACITY ? MAX_PREDICTION_AT_CAPACITY_MS : MAX_PREDICTION_MS;
 	return (
 		track.locatedAtMs === nowMs &&
-		nowMs - track.detectedAtMs <= MAX_PREDICTION_MS &&
+		nowMs - track.detectedAtMs <= maxPredictionMs &&
 		isPredictedInView(track, viewSize) &&
 		!isMovingOutOfView(track, viewSize)
 	);
@@ -37,7 +47,7 @@ export function isAssumedInFrame(msSincePause: number, isSameScene: boolean): bo
 /** Tests whether `track` is reported: detected now, or in view by a recent prediction. */
 export function isTrackVisible(track: Track, clock: FrameClock, viewSize: Size): boolean {
 	if (track.detectedAtMs === clock.nowMs) return true;
-	if (!track.region) return !track.supersededBy && clock.isRecent(track.detectedAtMs);
+	if (!track.region) return !track.isSuspended && clock.isRecent(track.detectedAtMs);
 	if (track.inFrameAtMs === clock.nowMs) return true;
 	return (
 		clock.isRecent(track.inFrameAtMs) &&

@@ -11,6 +11,7 @@ export type Region = Vector & Size & { radiusX: number; radiusY: number };
 /** A box whose aspect ratio is below this value is a scan line through a linear label. */
 const SCAN_LINE_ASPECT_RATIO = 0.05;
 const LINEAR_LABEL_ASPECT_RATIO = 0.4;
+const ENTRY_GAP_RATIO = 0.5;
 
 export function hasPosition(bounds: Bounds): boolean {
 	return bounds.width > 0 || bounds.height > 0;
@@ -24,7 +25,7 @@ function estimateRadius(side: number, length: number): number {
 	return (side < length * SCAN_LINE_ASPECT_RATIO ? length * LINEAR_LABEL_ASPECT_RATIO : side) / 2;
 }
 
-export function createRegion(bounds: Bounds): Region {
+function createRegion(bounds: Bounds): Region {
 	const { x, y, width, height } = bounds;
 	const length = getLength(bounds);
 	return {
@@ -58,10 +59,25 @@ export function isNearViewEdge(region: Region, viewSize: Size, gapRatio: number)
 	return !isInView(x, y, viewSize, width * (0.5 + gapRatio), height * (0.5 + gapRatio));
 }
 
+/** Tests whether a label that first appears at `region` can have just moved into the view. */
+export function isAtEntryEdge(region: Region, viewSize: Size): boolean {
+	return isNearViewEdge(region, viewSize, ENTRY_GAP_RATIO);
+}
+
 /** Tests whether one region contains the other's center. Tilted neighbors overlap by less. */
 export function isSamePosition(first: Region, second: Region): boolean {
 	const distanceX = Math.abs(first.x - second.x);
 	if (distanceX >= first.radiusX && distanceX >= second.radiusX) return false;
 	const distanceY = Math.abs(first.y - second.y);
 	return distanceY < first.radiusY || distanceY < second.radiusY;
+}
+
+/** Adds `bounds` to `regions`. Of several reports of one label, the largest is kept. */
+export function addDistinctRegion(regions: Region[], bounds: Bounds): void {
+	const region = createRegion(bounds);
+	const duplicate = regions.find((other) => isSamePosition(region, other));
+	if (!duplicate) regions.push(region);
+	else if (region.width + region.height > duplicate.width + duplicate.height) {
+		Object.assign(duplicate, region);
+	}
 }

@@ -1,5 +1,6 @@
 import type { Code } from "@/domain/codes/code";
 import type { Symbology } from "@/domain/codes/symbology";
+import type { FrameClock } from "./FrameClock";
 import type { Region, Vector } from "./region";
 
 /** The state of one physical label. All times in this file are FrameClock times. */
@@ -10,6 +11,8 @@ export type Track = {
 	/** The label's movement relative to the other labels, in dp per ms. */
 	relativeVelocity: Vector;
 	detectedAtMs: number;
+	/** When the track started, or last resumed after a suspension or a long dropout. */
+	activeSinceMs: number;
 	/**
 	 * When `region` was last detected, or derived from detected neighbors. Tracks with equal
 	 * values have known positions relative to each other.
@@ -17,8 +20,8 @@ export type Track = {
 	locatedAtMs: number;
 	/** When the label was last detected, or predicted to be in the frame. */
 	inFrameAtMs: number;
-	/** A track that may be this label, or that took its position. Cleared by the next detection. */
-	supersededBy: Track | null;
+	/** The prediction is doubtful, so the label is not reported until it is detected again. */
+	isSuspended: boolean;
 };
 
 /** The state of one code, which exists as long as it has a track. */
@@ -61,15 +64,22 @@ export function createTrack(id: number, region: Region | null, nowMs: number): T
 		region,
 		relativeVelocity: { x: 0, y: 0 },
 		detectedAtMs: nowMs,
+		activeSinceMs: nowMs,
 		locatedAtMs: nowMs,
 		inFrameAtMs: nowMs,
-		supersededBy: null,
+		isSuspended: false,
 	};
 }
 
-export function recordDetection(track: Track, region: Region | null, nowMs: number): void {
+/** Tests whether `track` is recent and not suspended, and so adds to its code's label count. */
+export function isTrackActive(track: Track, clock: FrameClock): boolean {
+	return !track.isSuspended && clock.isRecent(track.detectedAtMs);
+}
+
+export function recordDetection(track: Track, region: Region, nowMs: number): void {
 	track.region = region;
 	track.detectedAtMs = nowMs;
 	track.locatedAtMs = nowMs;
 	track.inFrameAtMs = nowMs;
+	track.isSuspended = false;
 }

@@ -10,7 +10,7 @@ const MIN_MATCH_COUNT_FOR_DISTANCES = 3;
 const MAX_SINGLE_BOX_SCALE = 1.25;
 
 /** Returns the median. Of two middle values, it takes the one nearer to `expectedValue`. */
-function getMedian(values: number[], expectedValue: number): number {
+export function getMedian(values: number[], expectedValue: number): number {
 	const sortedValues = Float64Array.from(values).sort();
 	const lower = sortedValues[(values.length - 1) >> 1] ?? expectedValue;
 	const upper = sortedValues[values.length >> 1] ?? expectedValue;
