@@ -4,6 +4,7 @@ import bwipjs from "bwip-js/node";
 import { chunk } from "lodash";
 import type { Code } from "@/domain/codes/code";
 import type { Symbology } from "@/domain/codes/symbology";
+import { ENCODER_NAMES } from "../../dev/preview/encoderNames";
 
 const FRAME_WIDTH = 720;
 const FRAME_HEIGHT = 1280;
@@ -18,22 +19,6 @@ const BAR_HEIGHT_IN_MODULES = 24;
 const PAPER_LUMA = 235;
 const INK_LUMA = 16;
 const NEUTRAL_CHROMA = 128;
-
-const ENCODER_NAMES: Record<Symbology, string> = {
-	ean13: "ean13",
-	ean8: "ean8",
-	upc_a: "upca",
-	upc_e: "upce",
-	code128: "code128",
-	code39: "code39",
-	code93: "code93",
-	itf: "interleaved2of5",
-	codabar: "rationalizedCodabar",
-	qr: "qrcode",
-	datamatrix: "datamatrix",
-	pdf417: "pdf417",
-	aztec: "azteccode",
-};
 
 /** Returns the modules of `code` by row and column; true is ink. */
 function encodeModules({ value, symbology }: Code<Symbology>): boolean[][] {

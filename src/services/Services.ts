@@ -1,3 +1,4 @@
+import type { ThemePreference } from "@/domain/settings";
 import type { Clipboard } from "./clipboard/Clipboard";
 import type { FilePicker } from "./file-picker/FilePicker";
 import type { ScanFeedback } from "./scan-feedback/ScanFeedback";
@@ -13,5 +14,8 @@ export type Services = {
 	clipboard: Clipboard;
 	scanFeedback: ScanFeedback;
 	filePicker: FilePicker;
+	appVersion: string;
 	createId: () => string;
+	/** Applies the theme to the system's own UI, such as the keyboard and the share sheet. */
+	setNativeTheme: (theme: ThemePreference) => void;
 };

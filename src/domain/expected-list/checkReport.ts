@@ -15,3 +15,14 @@ export type CheckEntry = {
 	scannedQuantity: number;
 	status: CheckStatus;
 };
+
+export const CHECK_FILTERS = ["all", "missing", "wrongCount", "notOnList"] as const;
+
+export type CheckFilter = (typeof CHECK_FILTERS)[number];
+
+export function filterReport(
+	report: readonly CheckEntry[],
+	filter: CheckFilter,
+): readonly CheckEntry[] {
+	return filter === "all" ? report : report.filter(({ status }) => status === filter);
+}

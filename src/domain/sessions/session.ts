@@ -1,4 +1,7 @@
 import type { Code } from "@/domain/codes/code";
+import type { ExpectedList } from "@/domain/expected-list/expectedList";
+import type { CheckProgress } from "@/domain/expected-list/ListCheck";
+import { formatCount } from "@/domain/text";
 
 export const ROW_SOURCES = ["continuous", "multi", "manual", "combined"] as const;
 
@@ -28,4 +31,18 @@ export function computeRowTotals(rows: readonly Pick<ScanRow, "quantity">[]): Ro
 	let totalQuantity = 0;
 	for (const row of rows) totalQuantity += row.quantity;
 	return { rowCount: rows.length, totalQuantity };
+}
+
+/** What the session list shows. It is stored separately, so that launch reads no rows. */
+export type SessionSummary = Session &
+	RowTotals & { chunkCount: number; checkProgress: CheckProgress | null };
+
+/** A session with everything that it holds. */
+export type SessionContent = Session & {
+	rows: readonly ScanRow[];
+	expectedList: ExpectedList | null;
+};
+
+export function formatRowTotals({ rowCount, totalQuantity }: RowTotals): string {
+	return `${formatCount(rowCount, "row")} · ${formatCount(totalQuantity, "item")}`;
 }

@@ -1,0 +1,7 @@
+import type { ScanListener } from "@/stores/scanning/ScanController";
+
+export const SILENT_SCAN_LISTENER: ScanListener = {
+	onScansApplied: () => {},
+	onValueRefused: () => {},
+	onMarkersMoved: () => {},
+};

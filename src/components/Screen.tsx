@@ -1,0 +1,72 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, use } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CONTENT_COLUMN, HEADER_BUTTON_SIZE, SCREEN_MARGIN } from "@/theme/layout";
+import { createThemedStyles, useStyles } from "@/theme/ThemeContext";
+import { UnsavedBanner } from "./UnsavedBanner";
+import { IconButton } from "./ui/IconButton";
+import { Logo } from "./ui/Logo";
+
+type ScreenProps = {
+	/** The controls at the end of the header row. */
+	actions?: ReactNode;
+	/** Replaces the whole header row. */
+	header?: ReactNode;
+	/** The screen's main actions, fixed below the content. */
+	footer?: ReactNode;
+	children: ReactNode;
+};
+
+/** The frame of a screen. A tab shows the logo in its header; any other shows a back button. */
+export function Screen({ actions, header, footer, children }: ScreenProps) {
+	const styles = useStyles(themedStyles);
+	const navigation = useNavigation();
+	const insets = useSafeAreaInsets();
+	const isTab = use(BottomTabBarHeightContext) !== undefined;
+	const safeAreaStyle = {
+		paddingTop: insets.top,
+		paddingBottom: isTab ? 0 : insets.bottom,
+		paddingLeft: insets.left,
+		paddingRight: insets.right,
+	};
+	return (
+		<View style={[styles.screen, safeAreaStyle]}>
+			<View style={styles.column}>
+				<View style={styles.header}>
+					{header || (
+						<>
+							{isTab ? (
+								<Logo size={42} />
+							) : (
+								<IconButton icon="arrowLeft" label="Back" onPress={navigation.goBack} />
+							)}
+							<View style={styles.fill} />
+							{actions}
+						</>
+					)}
+				</View>
+				<UnsavedBanner style={styles.banner} />
+				<View style={styles.fill}>{children}</View>
+				{footer ? <View style={styles.footer}>{footer}</View> : null}
+			</View>
+		</View>
+	);
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+	screen: { flex: 1, backgroundColor: colors.background },
+	column: { ...CONTENT_COLUMN, flex: 1 },
+	header: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 8,
+		minHeight: HEADER_BUTTON_SIZE + 16,
+		paddingHorizontal: 16,
+		paddingVertical: 8,
+	},
+	fill: { flex: 1 },
+	banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: 8 },
+	footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: 10, paddingBottom: 14 },
+}));

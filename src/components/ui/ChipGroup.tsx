@@ -1,0 +1,80 @@
+import { ScrollView, View } from "react-native";
+import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from "@/theme/layout";
+import { createThemedStyles, useStyles } from "@/theme/ThemeContext";
+import type { ChoiceProps } from "./choice";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** The chips wrap, or with `isScrollable` form one row that extends over the screen margins. */
+export function ChipGroup<T>({
+	label,
+	options,
+	value,
+	onChange,
+	isScrollable,
+}: ChoiceProps<T> & { isScrollable?: boolean }) {
+	const styles = useStyles(themedStyles);
+	const chips = (
+		<View
+			role="radiogroup"
+			aria-label={label}
+			style={[styles.group, isScrollable ? styles.singleRow : styles.wrapped]}
+		>
+			{options.map((option) => {
+				const isChecked = option.value === value;
+				return (
+					<Touchable
+						key={String(option.value)}
+						role="radio"
+						aria-checked={isChecked}
+						onPress={() => onChange(option.value)}
+						style={styles.touchTarget}
+					>
+						<View style={[styles.chip, isChecked && styles.chipChecked]}>
+							<Text
+								variant="control"
+								color={isChecked ? "inverseText" : "textPrimary"}
+								numberOfLines={1}
+							>
+								{option.label}
+							</Text>
+						</View>
+					</Touchable>
+				);
+			})}
+		</View>
+	);
+	if (!isScrollable) return chips;
+	return (
+		<ScrollView
+			horizontal
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			style={styles.scrollView}
+		>
+			{chips}
+		</ScrollView>
+	);
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+	scrollView: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+	group: { flexDirection: "row", columnGap: 8 },
+	singleRow: { paddingHorizontal: SCREEN_MARGIN },
+	wrapped: { flexWrap: "wrap" },
+	touchTarget: {
+		minHeight: MIN_TOUCH_SIZE,
+		maxWidth: 260,
+		paddingVertical: 4,
+		justifyContent: "center",
+	},
+	chip: {
+		paddingHorizontal: 14,
+		paddingVertical: 7,
+		borderRadius: RADII.pill,
+		borderWidth: 1,
+		borderColor: colors.border,
+		backgroundColor: colors.surface,
+	},
+	chipChecked: { backgroundColor: colors.inverseSurface, borderColor: colors.inverseSurface },
+}));

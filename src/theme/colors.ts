@@ -1,0 +1,88 @@
+const lightColors = {
+	background: "#F6F6F4",
+	surface: "#FFFFFF",
+	surfaceSubtle: "#F1F1EE",
+	controlTrack: "#EAEAE6",
+	controlOff: "#C9C9C3",
+	controlOutline: "#8A8A90",
+	textPrimary: "#0E0E10",
+	textSecondary: "#66666D",
+	border: "#E2E2DE",
+	divider: "#EFEFEB",
+	accent: "#2A44FF",
+	accentText: "#2A44FF",
+	accentSubtle: "#E9ECFF",
+	onAccent: "#FFFFFF",
+	success: "#18794E",
+	successSubtle: "#E3F4EA",
+	warning: "#8A5200",
+	warningSubtle: "#FFF1D6",
+	danger: "#C4281C",
+	dangerSubtle: "#FCE8EC",
+	dangerFill: "#C4281C",
+	inverseSurface: "#0E0E10",
+	inverseText: "#FFFFFF",
+	inverseAccentText: "#AEB8FF",
+	scrim: "rgba(14, 14, 16, 0.42)",
+	shadow: "rgba(14, 14, 16, 0.12)",
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+const darkColors: Colors = {
+	background: "#1C1D1F",
+	surface: "#26272A",
+	surfaceSubtle: "#313236",
+	controlTrack: "#141517",
+	controlOff: "#4A4B50",
+	controlOutline: "#85858C",
+	textPrimary: "#F1F1EE",
+	textSecondary: "#A4A4AB",
+	border: "#3A3B3F",
+	divider: "#2F3034",
+	accent: "#4C61FA",
+	accentText: "#A3AEFF",
+	accentSubtle: "#262C55",
+	onAccent: "#FFFFFF",
+	success: "#5FC48E",
+	successSubtle: "#1D3328",
+	warning: "#F0B45A",
+	warningSubtle: "#3A2D16",
+	danger: "#FF6B5E",
+	dangerSubtle: "#3A2226",
+	dangerFill: "#C4281C",
+	inverseSurface: "#F1F1EE",
+	inverseText: "#0E0E10",
+	inverseAccentText: "#2A44FF",
+	scrim: "rgba(0, 0, 0, 0.6)",
+	shadow: "rgba(0, 0, 0, 0.45)",
+};
+
+export const COLORS_BY_SCHEME = { light: lightColors, dark: darkColors };
+
+export type ColorScheme = keyof typeof COLORS_BY_SCHEME;
+
+/** Colors over the camera feed, which are the same in both schemes. */
+export const CAMERA_COLORS = {
+	background: "#2A2B2D",
+	backgroundHighlight: "#4E5054",
+	scrim: "#000000",
+	control: "rgba(255, 255, 255, 0.9)",
+	onControl: "#0E0E10",
+	pill: "rgba(14, 14, 16, 0.66)",
+	text: "#FFFFFF",
+	textSecondary: "rgba(255, 255, 255, 0.84)",
+	track: "rgba(255, 255, 255, 0.35)",
+	markerEdge: "rgba(0, 0, 0, 0.4)",
+	neutralMarker: "#FFFFFF",
+	neutralMarkerFill: "rgba(255, 255, 255, 0.08)",
+	newMarker: "#FFD60A",
+	newMarkerFill: "rgba(255, 214, 10, 0.14)",
+	listedMarker: "#22C55E",
+	listedMarkerFill: "rgba(34, 197, 94, 0.14)",
+	listedBadge: "#15803D",
+	notOnListMarker: "#FF7A1A",
+	notOnListMarkerFill: "rgba(255, 122, 26, 0.16)",
+	notOnListBadge: "#C2410C",
+};
