@@ -12,7 +12,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
-	moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+	moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@dev/(.*)$": "<rootDir>/dev/$1" },
 	transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
 	testPathIgnorePatterns: ["/node_modules/", "<rootDir>/e2e/"],
 };
@@ -30,6 +30,11 @@ module.exports = {
 			...sharedConfig,
 			displayName: "react-native",
 			preset: "jest-expo/ios",
+			transform: { "\\.mjs$": "babel-jest" },
+			moduleNameMapper: {
+				...sharedConfig.moduleNameMapper,
+				"^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+			},
 			resolver: "react-native-reanimated/jest/resolver",
 			testMatch: ["**/*.test.tsx"],
 			setupFiles: [
@@ -37,6 +42,7 @@ module.exports = {
 				"@shopify/flash-list/jestSetup",
 				"<rootDir>/dev/testing/jestSetup.ts",
 			],
+			fakeTimers: { enableGlobally: true },
 		},
 	],
 };

@@ -24,7 +24,7 @@ export default defineConfig({
 	webServer: {
 		command: `npm run dev -- --port ${PORT}`,
 		// Waiting for the bundle keeps its first build out of the tests' timeouts.
-		url: `${BASE_URL}/dev/index.bundle?platform=web&dev=true&lazy=false&transform.reactCompiler=true`,
+		url: `${BASE_URL}/dev/index.bundle?platform=web&dev=false&lazy=false&transform.reactCompiler=true`,
 		timeout: 300_000,
 		reuseExistingServer: !process.env.CI,
 	},

@@ -17,7 +17,7 @@
 		</style>
 	</head>
 	<body>
-		<iframe title="Tallymark" src="app.html#" allow="camera; clipboard-read; clipboard-write"></iframe>
+		<iframe title="Tallymark"  allow="camera; clipboard-read; clipboard-write"></iframe>
 		<aside>
 			<h1>Dev panel</h1>
 			<p>The app runs here on stand-ins for the phone. Shared files download.</p>
@@ -61,12 +61,15 @@
 			</label>
 		</aside>
 		<script type="module">
-			const appWindow = document.querySelector("iframe").contentWindow;
+			const frame = document.querySelector("iframe");
+			const appUrl = `app.html${location.search}`;
+			frame.src = `${appUrl}#`;
+			const appWindow = frame.contentWindow;
 			const [scene, fault, sample] = document.querySelectorAll("select");
 			document.addEventListener("change", () => {
 				if (sample.value) fault.value = "";
 				const options = { scene: scene.value, fault: fault.value, sample: sample.value };
-				appWindow.location.replace(`app.html#${new URLSearchParams(options)}`);
+				appWindow.location.replace(`${appUrl}#${new URLSearchParams(options)}`);
 				if (sample.value) appWindow.location.reload();
 				// The app reads the permission and retries failed writes on a return to the foreground.
 				else appWindow.document.dispatchEvent(new Event("visibilitychange"));

@@ -7,3 +7,10 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
+
+// The bottom sheet passes dependency arrays to Reanimated, which warns about each one.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+	if (!String(message).includes("Dependencies should only be used on the web"))
+		logWarning(message, ...details);
+};

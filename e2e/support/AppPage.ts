@@ -9,7 +9,7 @@ export class AppPage {
 	constructor(readonly page: Page) {}
 
 	async openApp(options: PreviewOptions = {}) {
-		await this.page.goto(`/app.html#${new URLSearchParams(options)}`);
+		await this.page.goto(`/app.html?release#${new URLSearchParams(options)}`);
 		await expect(this.getByRole("tab", "Sessions")).toBeVisible();
 	}
 

@@ -48,7 +48,10 @@ export function Screen({ actions, header, footer, children }: ScreenProps) {
 					)}
 				</View>
 				<UnsavedBanner style={styles.banner} />
-				<View style={styles.fill}>{children}</View>
+				<View style={styles.fill}>
+					{children}
+					{footer ? <View style={styles.footerFade} /> : null}
+				</View>
 				{footer ? <View style={styles.footer}>{footer}</View> : null}
 			</View>
 		</View>
@@ -67,6 +70,15 @@ const themedStyles = createThemedStyles((colors) => ({
 		paddingVertical: 8,
 	},
 	fill: { flex: 1 },
+	footerFade: {
+		position: "absolute",
+		left: 0,
+		right: 0,
+		bottom: 0,
+		height: 20,
+		pointerEvents: "none",
+		backgroundImage: `linear-gradient(to bottom, ${colors.background}00, ${colors.background})`,
+	},
 	banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: 8 },
-	footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: 10, paddingBottom: 14 },
+	footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: 6, paddingBottom: 14 },
 }));

@@ -67,7 +67,9 @@ export type ColorScheme = keyof typeof COLORS_BY_SCHEME;
 export const CAMERA_COLORS = {
 	background: "#2A2B2D",
 	backgroundHighlight: "#4E5054",
-	scrim: "#000000",
+	scrimDense: "rgba(0, 0, 0, 0.8)",
+	scrim: "rgba(0, 0, 0, 0.62)",
+	scrimClear: "rgba(0, 0, 0, 0)",
 	control: "rgba(255, 255, 255, 0.9)",
 	onControl: "#0E0E10",
 	pill: "rgba(14, 14, 16, 0.66)",

@@ -29,6 +29,7 @@ export const TEXT_STYLES = {
 	item: { fontFamily: FONTS.medium, fontSize: 16, lineHeight: 22 },
 	body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22 },
 	control: { fontFamily: FONTS.medium, fontSize: 14.5, lineHeight: 20 },
+	message: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 19 },
 	secondary: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
 	caption: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
 	code: { fontFamily: FONTS.monoMedium, fontSize: 14.5, lineHeight: 22 },

@@ -19,7 +19,7 @@ export function FieldMessage({
 	return (
 		<View accessible role={tone === "danger" ? "alert" : undefined} style={styles.row}>
 			<Icon name={TONE_ICONS[tone]} size={18} color={colors[foreground]} />
-			<Text variant="control" color={foreground} style={styles.text}>
+			<Text variant="message" color={foreground} style={styles.text}>
 				{message}
 			</Text>
 		</View>

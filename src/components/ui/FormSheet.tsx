@@ -1,11 +1,14 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { SlideInDown } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_COLUMN, RADII, SCREEN_MARGIN } from "@/theme/layout";
+import { SLOW_TIMING } from "@/theme/motion";
 import { createThemedStyles, useStyles } from "@/theme/ThemeContext";
 import { SheetHeader, type SheetProps } from "./Sheet";
+
+const SLIDE_DISTANCE = 120;
 
 /** The content of a transparent modal screen: a form that stays above the keyboard. */
 export function FormSheet({
@@ -16,6 +19,9 @@ export function FormSheet({
 }: SheetProps & { footer: ReactNode }) {
 	const styles = useStyles(themedStyles);
 	const insets = useSafeAreaInsets();
+	const offset = useSharedValue(SLIDE_DISTANCE);
+	const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+	useEffect(() => offset.set(withTiming(0, SLOW_TIMING)), [offset]);
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"
@@ -33,8 +39,7 @@ export function FormSheet({
 				aria-modal
 				aria-label={title}
 				onAccessibilityEscape={onClose}
-				entering={SlideInDown.duration(250)}
-				style={[styles.sheet, { paddingBottom: insets.bottom + 16 }]}
+				style={[styles.sheet, { paddingBottom: insets.bottom + 16 }, slideStyle]}
 			>
 				<View style={styles.margins}>
 					<SheetHeader title={title} onClose={onClose} />
@@ -53,7 +58,12 @@ export function FormSheet({
 }
 
 const themedStyles = createThemedStyles((colors) => ({
-	container: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.scrim },
+	container: {
+		flex: 1,
+		justifyContent: "flex-end",
+		overflow: "hidden",
+		backgroundColor: colors.scrim,
+	},
 	sheet: {
 		...CONTENT_COLUMN,
 		flexShrink: 1,

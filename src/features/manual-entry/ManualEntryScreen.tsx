@@ -78,6 +78,7 @@ export function ManualEntryScreen({ route, navigation }: ScreenProps<"ManualEntr
 					// A hardware scanner can send Enter before the last characters reach `text`.
 					onSubmitEditing={(event) => submitCode(event.nativeEvent.text)}
 					submitBehavior="submit"
+					blurOnSubmit={false}
 					inputMode={isNumeric(symbology) ? "numeric" : "text"}
 					returnKeyType="done"
 					autoFocus

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { useSessions, useStores } from "@/components/AppContext";
 import { CheckFilterChips } from "@/components/CheckFilterChips";
 import { buildExportTable } from "@/components/export/buildExportTable";
@@ -28,15 +28,17 @@ function SessionDetail({ summary }: { summary: SessionSummary }) {
 	const { runExport, activeExport, tooLargeSheet } = useExportActions();
 	const [query, setQuery] = useState<string | null>(null);
 	const [selectedFilter, setSelectedFilter] = useState<CheckFilter>("all");
-	const deferredQuery = useDeferredValue(query ?? "");
+
 	useEffect(() => sessions.openSession(sessionId), [sessions, sessionId]);
 	useBackHandler(useIsFocused() && query !== null, () => setQuery(null));
 
 	const reportFilter = report && selectedFilter !== "all" ? selectedFilter : undefined;
 	const reportEntries = report && reportFilter && filterReport(report, reportFilter);
+	// The search is not deferred: FlashList mutates state while rendering, and throws in a
+	// concurrent render that shortens its data.
 	const entries = reportEntries
-		? searchReport(reportEntries, deferredQuery)
-		: searchRows(rows, deferredQuery);
+		? searchReport(reportEntries, query ?? "")
+		: searchRows(rows, query ?? "");
 	const hasEntries = (reportEntries ?? rows).length > 0;
 
 	function copyList() {
@@ -116,6 +118,7 @@ function SessionDetail({ summary }: { summary: SessionSummary }) {
 			<EntryList
 				sessionId={sessionId}
 				entries={entries}
+				query={query}
 				// Search results start at the top, clear of the keyboard.
 				header={query === null ? header : null}
 				emptyReason={hasEntries ? "search" : (reportFilter ?? "all")}

@@ -1,4 +1,5 @@
 import { useFocusEffect, useIsFocused, useNavigation } from "@react-navigation/native";
+import { startOfDay } from "date-fns/startOfDay";
 import sumBy from "lodash/sumBy";
 import { useCallback, useState } from "react";
 import { useSessions, useStores } from "@/components/AppContext";
@@ -10,6 +11,7 @@ import { MenuSheet } from "@/components/ui/MenuSheet";
 import { ScreenTitle } from "@/components/ui/ScreenTitle";
 import { SearchBar } from "@/components/ui/SearchBar";
 import { useBackHandler } from "@/components/ui/useBackHandler";
+import { useAppStateListener } from "@/components/useAppStateListener";
 import { searchSessions } from "@/domain/sessions/search";
 import { formatCount } from "@/domain/text";
 import { NoSessions } from "./components/NoSessions";
@@ -17,6 +19,10 @@ import { SelectionBar } from "./components/SelectionBar";
 import { SessionList } from "./components/SessionList";
 import { UnreadableSessionSheet } from "./components/UnreadableSessionSheet";
 import { buildListEntries } from "./listEntries";
+
+function getStartOfTodayMs(): number {
+	return startOfDay(Date.now()).getTime();
+}
 
 export function SessionsScreen() {
 	const navigation = useNavigation();
@@ -26,6 +32,10 @@ export function SessionsScreen() {
 	const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
 	const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
 	const [unreadableId, setUnreadableId] = useState<string | null>(null);
+
+	// The headings and times are relative to the day, which can change in the background.
+	const [today, setToday] = useState(getStartOfTodayMs);
+	useAppStateListener(() => setToday(getStartOfTodayMs()));
 
 	const isEmpty = summaries.length === 0 && unreadableSessionIds.length === 0;
 	const visibleSummaries = searchSessions(summaries, query ?? "");
@@ -100,10 +110,11 @@ export function SessionsScreen() {
 				<NoSessions onStartScan={startScan} />
 			) : (
 				<SessionList
+					key={today}
 					entries={buildListEntries(
 						visibleSummaries,
 						query ? [] : unreadableSessionIds,
-						new Date(),
+						new Date(today),
 					)}
 					header={
 						<ScreenTitle

@@ -124,11 +124,8 @@ export function SourceStep({ sessionId, text, onChangeText, onDraft }: SourceSte
 						{renderSource("fileUp", "Choose a file", "Excel, CSV or text", () =>
 							loadDraft(readFile),
 						)}
-						{renderSource(
-							"paste",
-							"Paste from clipboard",
-							"Cells copied from a spreadsheet or a mail",
-							() => loadDraft(readClipboard),
+						{renderSource("paste", "Paste from clipboard", "Copied cells or lines", () =>
+							loadDraft(readClipboard),
 						)}
 						{otherSummaries.length > 0 &&
 							renderSource("layers", "Use another session", "Its codes and quantities", () =>

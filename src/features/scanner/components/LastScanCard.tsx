@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import sumBy from "lodash/sumBy";
+
 import { View } from "react-native";
-import { useStore } from "zustand";
 import { useSessions, useStores } from "@/components/AppContext";
 import { formatValueExcerpt } from "@/components/codeDisplay";
 import { QuantityStepper, STEP_BUTTON_SIZE } from "@/components/QuantityStepper";
@@ -9,12 +8,13 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SYMBOLOGY_LABELS } from "@/domain/codes/symbology";
 import type { ScanOutcome } from "@/domain/sessions/duplicateRule";
-import { formatCount, formatInteger } from "@/domain/text";
+import { formatInteger } from "@/domain/text";
 import { MIN_TOUCH_SIZE, RADII } from "@/theme/layout";
 import { createThemedStyles, useStyles } from "@/theme/ThemeContext";
 import { LIMITED_FONT_SCALE } from "@/theme/typography";
+import { useLastScanOutcomes } from "../hooks/useLastScanOutcomes";
 
-function CodeContent({ sessionId, outcome }: { sessionId: string; outcome: ScanOutcome }) {
+function CodeCard({ sessionId, outcome }: { sessionId: string; outcome: ScanOutcome }) {
 	const styles = useStyles(themedStyles);
 	const navigation = useNavigation();
 	const { sessions, rows } = useStores();
@@ -26,7 +26,7 @@ function CodeContent({ sessionId, outcome }: { sessionId: string; outcome: ScanO
 	const description =
 		table.getListCheck()?.findItem(value)?.description || SYMBOLOGY_LABELS[row.symbology];
 	return (
-		<>
+		<View role="group" aria-label="Last scan" style={styles.card}>
 			<View style={styles.text}>
 				<Text
 					variant="code"
@@ -63,36 +63,17 @@ function CodeContent({ sessionId, outcome }: { sessionId: string; outcome: ScanO
 					</Text>
 				</Touchable>
 			</QuantityStepper>
-		</>
-	);
-}
-
-function BatchContent({ outcomes }: { outcomes: readonly ScanOutcome[] }) {
-	const styles = useStyles(themedStyles);
-	const quantity = sumBy(outcomes, ({ row, previousQuantity }) => row.quantity - previousQuantity);
-	const repeatCount = outcomes.filter(({ isRepeat }) => isRepeat).length;
-	return (
-		<View accessible style={styles.text}>
-			<Text variant="item">{`Added ${formatCount(quantity, "item")}`}</Text>
-			<Text variant="secondary">{`${formatCount(outcomes.length - repeatCount, "new code")} · ${formatCount(repeatCount, "repeat")}`}</Text>
 		</View>
 	);
 }
 
+/** Shows the last scan with its quantity. A batch of several codes has no single quantity to edit. */
 export function LastScanCard({ sessionId }: { sessionId: string }) {
-	const styles = useStyles(themedStyles);
-	const lastScan = useStore(useStores().rows.state, (state) => state.lastScan);
-	if (lastScan?.sessionId !== sessionId) return null;
-	const { outcomes } = lastScan;
-	return (
-		<View role="group" aria-label="Last scan" style={styles.card}>
-			{outcomes.length === 1 ? (
-				<CodeContent sessionId={sessionId} outcome={outcomes[0] as ScanOutcome} />
-			) : (
-				<BatchContent outcomes={outcomes} />
-			)}
-		</View>
-	);
+	const outcomes = useLastScanOutcomes(sessionId);
+	const [outcome] = outcomes;
+	return outcome && outcomes.length === 1 ? (
+		<CodeCard sessionId={sessionId} outcome={outcome} />
+	) : null;
 }
 
 const themedStyles = createThemedStyles((colors) => ({
@@ -100,7 +81,7 @@ const themedStyles = createThemedStyles((colors) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 6,
-		minHeight: STEP_BUTTON_SIZE + 16,
+
 		padding: 8,
 		paddingLeft: 16,
 		borderRadius: RADII.bar,

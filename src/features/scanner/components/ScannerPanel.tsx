@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
+
 import { UnsavedBanner } from "@/components/UnsavedBanner";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
@@ -28,45 +28,38 @@ export function ScannerPanel({ icon, title, message, headerAction, children }: S
 	const insets = useSafeAreaInsets();
 	useAnnouncement(title);
 	return (
-		<>
-			<Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-				<Defs>
-					<RadialGradient id="panelBackground" cx="55%" cy="32%" r="70%">
-						<Stop offset={0} stopColor={CAMERA_COLORS.backgroundHighlight} />
-						<Stop offset={1} stopColor={CAMERA_COLORS.background} />
-					</RadialGradient>
-				</Defs>
-				<Rect width="100%" height="100%" fill="url(#panelBackground)" />
-			</Svg>
-			<ScrollView
-				contentContainerStyle={[
-					styles.content,
-					{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 14 },
-				]}
-			>
-				<View style={styles.header}>
-					<IconButton icon="arrowLeft" label="Back" variant="camera" onPress={navigation.goBack} />
-					{headerAction}
+		<ScrollView
+			style={styles.panel}
+			contentContainerStyle={[
+				styles.content,
+				{ paddingTop: insets.top + 8, paddingBottom: insets.bottom + 14 },
+			]}
+		>
+			<View style={styles.header}>
+				<IconButton icon="arrowLeft" label="Back" variant="camera" onPress={navigation.goBack} />
+				{headerAction}
+			</View>
+			<UnsavedBanner />
+			<View style={styles.message}>
+				<View style={styles.icon}>
+					<Icon name={icon} size={28} color={CAMERA_COLORS.onControl} />
 				</View>
-				<UnsavedBanner />
-				<View style={styles.message}>
-					<View style={styles.icon}>
-						<Icon name={icon} size={28} color={CAMERA_COLORS.onControl} />
-					</View>
-					<Text role="heading" variant="heading" isCentered style={cameraStyles.text}>
-						{title}
-					</Text>
-					<Text isCentered style={cameraStyles.secondaryText}>
-						{message}
-					</Text>
-				</View>
-				{children}
-			</ScrollView>
-		</>
+				<Text role="heading" variant="heading" isCentered style={cameraStyles.text}>
+					{title}
+				</Text>
+				<Text isCentered style={cameraStyles.secondaryText}>
+					{message}
+				</Text>
+			</View>
+			{children}
+		</ScrollView>
 	);
 }
 
 const styles = StyleSheet.create({
+	panel: {
+		backgroundImage: `radial-gradient(circle at 55% 32%, ${CAMERA_COLORS.backgroundHighlight}, ${CAMERA_COLORS.background})`,
+	},
 	content: { ...CONTENT_COLUMN, flexGrow: 1, gap: 10, paddingHorizontal: 16 },
 	header: { flexDirection: "row", justifyContent: "space-between" },
 	message: {

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 import { useSessions, useSettings, useStores } from "@/components/AppContext";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -8,6 +7,7 @@ import type { DuplicateRule } from "@/domain/settings";
 import { formatInteger } from "@/domain/text";
 import { CAMERA_COLORS } from "@/theme/colors";
 import { LIMITED_FONT_SCALE } from "@/theme/typography";
+import { useLastScanOutcomes } from "../hooks/useLastScanOutcomes";
 import { cameraStyles } from "./cameraStyles";
 
 const RULE_LABELS: Record<DuplicateRule, string> = {
@@ -54,12 +54,12 @@ export function DuplicateRulePill({ onPress }: { onPress: () => void }) {
 /** Reverts the last scan or batch. Renders nothing before the first scan. */
 export function UndoPill({ sessionId }: { sessionId: string }) {
 	const { rows } = useStores();
-	const canUndo = useStore(rows.state, (state) => state.lastScan?.sessionId === sessionId);
-	if (!canUndo) return null;
+	const codeCount = useLastScanOutcomes(sessionId).length;
+	if (codeCount === 0) return null;
 	return (
 		<Touchable onPress={() => rows.undoLastScan()} style={cameraStyles.pill}>
 			<Icon name="undo" size={17} color={CAMERA_COLORS.text} />
-			<PillText text="Undo" />
+			<PillText text={codeCount === 1 ? "Undo" : `Undo ${codeCount}`} />
 		</Touchable>
 	);
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
-import { useStores } from "@/components/AppContext";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef } from "react";
+import { useSessions, useStores } from "@/components/AppContext";
 import { CardSegment } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { CheckEntry, CheckFilter } from "@/domain/expected-list/checkReport";
@@ -47,14 +47,21 @@ const EMPTY_STATES = {
 type EntryListProps = {
 	sessionId: string;
 	entries: readonly Entry[];
+	/** Null outside of a search. */
+	query: string | null;
 	header: ReactElement | null;
 	emptyReason: CheckFilter | "search";
 };
 
 /** Lists the rows of a session, or the entries of its check report. */
-export function EntryList({ sessionId, entries, header, emptyReason }: EntryListProps) {
+export function EntryList({ sessionId, entries, query, header, emptyReason }: EntryListProps) {
 	const navigation = useNavigation();
 	const { sessions, rows } = useStores();
+	const listCheck = useSessions(() => sessions.getTable(sessionId).getListCheck());
+	const listRef = useRef<FlashListRef<Entry>>(null);
+	useEffect(() => {
+		if (query !== null) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+	}, [query]);
 
 	function editRow({ id, chunkIndex }: TableRow) {
 		navigation.navigate("RowEditor", { sessionId, row: { id, chunkIndex } });
@@ -71,7 +78,6 @@ export function EntryList({ sessionId, entries, header, emptyReason }: EntryList
 	}
 
 	function renderEntry({ item: entry, index }: { item: Entry; index: number }) {
-		const table = sessions.getTable(sessionId);
 		return (
 			<CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
 				{"status" in entry ? (
@@ -80,8 +86,8 @@ export function EntryList({ sessionId, entries, header, emptyReason }: EntryList
 					<RowItem
 						key={entry.id}
 						row={entry}
-						listDescription={table.getListCheck()?.findItem(entry.value)?.description}
-						isUnexpected={table.isUnexpected(entry.value)}
+						listDescription={listCheck?.findItem(entry.value)?.description}
+						isUnexpected={sessions.getTable(sessionId).isUnexpected(entry.value)}
 						onEdit={editRow}
 						onDelete={(row) => rows.deleteRow(sessionId, row)}
 					/>
@@ -93,7 +99,7 @@ export function EntryList({ sessionId, entries, header, emptyReason }: EntryList
 	return (
 		<FlashList
 			data={entries}
-			extraData={header}
+			ref={listRef}
 			renderItem={renderEntry}
 			keyExtractor={(entry) => ("status" in entry ? `check:${entry.value}` : entry.id)}
 			maintainVisibleContentPosition={{ disabled: true }}

@@ -50,6 +50,7 @@ export function UndoSnackbar({ sessionId }: { sessionId: string }) {
 const themedStyles = createThemedStyles((colors) => ({
 	snackbar: {
 		position: "absolute",
+		zIndex: 1,
 		left: 16,
 		right: 16,
 		bottom: 4,

@@ -14,8 +14,8 @@ import { MIN_TOUCH_SIZE, RADII } from "@/theme/layout";
 import { createThemedStyles, useStyles } from "@/theme/ThemeContext";
 import { getPreviewSample } from "../previewSample";
 
-const COLLAPSED_BODY_HEIGHT = 80;
-const EXPANDED_BODY_HEIGHT = 230;
+const COLLAPSED_BODY_HEIGHT = 72;
+const EXPANDED_BODY_HEIGHT = 226;
 
 /** The space that the collapsed panel takes above the keyboard. */
 export const LIVE_PREVIEW_HEIGHT = MIN_TOUCH_SIZE + COLLAPSED_BODY_HEIGHT;
