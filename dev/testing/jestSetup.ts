@@ -8,9 +8,10 @@ jest.mock(
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
 
-// The bottom sheet passes dependency arrays to Reanimated, which warns about each one.
+// The bottom sheet passes dependency arrays to Reanimated, and finds no native view under Jest.
+const IGNORED_WARNING_PATTERN =
+	/Dependencies should only be used on the web|scrollable node handle/;
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
-	if (!String(message).includes("Dependencies should only be used on the web"))
-		logWarning(message, ...details);
+	if (!IGNORED_WARNING_PATTERN.test(message)) logWarning(message, ...details);
 };

@@ -23,6 +23,7 @@ export type AddScansResult =
 export type PendingUndo = {
 	sessionId: string;
 	row: TableRow;
+	indexInChunk: number;
 	/** True if another row had the same code at the delete, as in a "Keep all rows" session. */
 	hadDuplicate: boolean;
 	expiresAt: number;
@@ -118,11 +119,11 @@ export class RowStore {
 		const table = this.sessions.getTable(sessionId);
 		const row = table.findRow(reference);
 		if (!row) return;
-		table.removeRow(row);
+		const indexInChunk = table.removeRow(row);
 		this.sessions.commitChanges(sessionId);
 		const hadDuplicate = table.findMatchingRow(row) !== undefined;
 		const expiresAt = Date.now() + UNDO_TIMEOUT_MS;
-		this.state.setState({ pendingUndo: { sessionId, row, hadDuplicate, expiresAt } });
+		this.state.setState({ pendingUndo: { sessionId, row, indexInChunk, hadDuplicate, expiresAt } });
 	}
 
 	/** Restores the last deleted row. If its code was added again, the quantities merge. */
@@ -130,16 +131,16 @@ export class RowStore {
 		const { pendingUndo } = this.state.getState();
 		this.clearPendingUndo();
 		if (!pendingUndo || Date.now() > pendingUndo.expiresAt) return "expired";
-		const { sessionId, row, hadDuplicate } = pendingUndo;
+		const { sessionId, row, indexInChunk, hadDuplicate } = pendingUndo;
 		if (!this.sessions.findSummary(sessionId)) return "expired";
 		const table = this.sessions.getTable(sessionId);
 		const canMerge = !hadDuplicate && this.settings.state.getState().duplicateRule !== "newRow";
 		const laterRow = canMerge ? table.findMatchingRow(row) : undefined;
 		if (laterRow) {
-			table.insertRow({ ...row, ...mergeRows([row, laterRow]) });
+			table.insertRow({ ...row, ...mergeRows([row, laterRow]) }, indexInChunk);
 			table.removeRow(laterRow);
 		} else if (countAvailableRows(table) > 0) {
-			table.insertRow(row);
+			table.insertRow(row, indexInChunk);
 		} else {
 			return "full";
 		}

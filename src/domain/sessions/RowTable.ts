@@ -7,8 +7,8 @@ const MAX_CHUNK_ROW_COUNT = 100;
 /** A chunk whose values and notes exceed this many characters takes no further rows. */
 const MAX_CHUNK_TEXT_LENGTH = 6_000;
 
-/** An immutable row with its position. `insertionIndex` increases in display order, with gaps. */
-export type TableRow = ScanRow & { chunkIndex: number; insertionIndex: number };
+/** An immutable row. It stays in its chunk, so a delete never shifts other chunks. */
+export type TableRow = ScanRow & { chunkIndex: number };
 
 /** Identifies a row across edits, and allows a lookup within one chunk. */
 export type RowReference = Pick<TableRow, "id" | "chunkIndex">;
@@ -21,16 +21,11 @@ function isChunkFull(chunk: readonly TableRow[]): boolean {
 	return chunk.length >= MAX_CHUNK_ROW_COUNT || textLength >= MAX_CHUNK_TEXT_LENGTH;
 }
 
-function insertInOrder(rows: TableRow[], row: TableRow): void {
-	let index = rows.length;
-	while (index > 0 && (rows[index - 1] as TableRow).insertionIndex > row.insertionIndex) index--;
-	rows.splice(index, 0, row);
-}
-
-function removeItem(rows: TableRow[], row: TableRow): void {
+function removeItem(rows: TableRow[], row: TableRow): number {
 	const index = rows.lastIndexOf(row);
 	if (index < 0) throw new RangeError(`row ${row.id} is not a current row of the table`);
 	rows.splice(index, 1);
+	return index;
 }
 
 /**
@@ -44,7 +39,7 @@ export class RowTable {
 	private readonly dirtyChunkIndexes = new Set<number>();
 	private rowCount = 0;
 	private totalQuantity = 0;
-	private nextInsertionIndex = 0;
+
 	private cachedRows: TableRow[] | null = null;
 	private listCheck: ListCheck | null = null;
 
@@ -116,19 +111,20 @@ export class RowTable {
 		const lastChunk = this.chunks[this.chunks.length - 1];
 		if (!lastChunk || isChunkFull(lastChunk)) this.chunks.push([]);
 		const chunkIndex = this.chunks.length - 1;
-		return this.insertRow({ ...row, chunkIndex, insertionIndex: this.nextInsertionIndex });
+		return this.insertRow({ ...row, chunkIndex }, this.getChunk(chunkIndex).length);
 	}
 
-	/** Inserts `row` at the position that it holds, which restores a removed row. */
-	insertRow(row: TableRow): TableRow {
-		insertInOrder(this.getChunk(row.chunkIndex), row);
+	/** With the result of `removeRow` as `indexInChunk`, this restores a removed row. */
+	insertRow(row: TableRow, indexInChunk: number): TableRow {
+		this.getChunk(row.chunkIndex).splice(indexInChunk, 0, row);
 		this.indexRow(row);
 		this.markChunkDirty(row.chunkIndex);
 		return row;
 	}
 
-	removeRow(row: TableRow): void {
-		removeItem(this.getChunk(row.chunkIndex), row);
+	/** Returns the index that `row` had in its chunk. */
+	removeRow(row: TableRow): number {
+		const indexInChunk = removeItem(this.getChunk(row.chunkIndex), row);
 		const rowsWithValue = this.rowsByValue.get(row.value) ?? [];
 		removeItem(rowsWithValue, row);
 		if (rowsWithValue.length === 0) this.rowsByValue.delete(row.value);
@@ -136,11 +132,11 @@ export class RowTable {
 		this.totalQuantity -= row.quantity;
 		this.listCheck?.addQuantity(row.value, -row.quantity);
 		this.markChunkDirty(row.chunkIndex);
+		return indexInChunk;
 	}
 
 	updateRow(row: TableRow, changes: RowChanges): TableRow {
-		this.removeRow(row);
-		return this.insertRow({ ...row, ...changes });
+		return this.insertRow({ ...row, ...changes }, this.removeRow(row));
 	}
 
 	/** Returns the chunks changed since the last call, in the order of their first change. */
@@ -152,14 +148,24 @@ export class RowTable {
 
 	private indexRow(row: TableRow): void {
 		const rowsWithValue = this.rowsByValue.get(row.value);
-		if (rowsWithValue) insertInOrder(rowsWithValue, row);
+		if (rowsWithValue) this.insertInOrder(rowsWithValue, row);
 		else this.rowsByValue.set(row.value, [row]);
 		this.rowCount++;
 		this.totalQuantity += row.quantity;
-		if (row.insertionIndex >= this.nextInsertionIndex) {
-			this.nextInsertionIndex = row.insertionIndex + 1;
-		}
+
 		this.listCheck?.addQuantity(row.value, row.quantity);
+	}
+
+	private insertInOrder(rows: TableRow[], row: TableRow): void {
+		let index = rows.length;
+		while (index > 0 && this.isAfter(rows[index - 1] as TableRow, row)) index--;
+		rows.splice(index, 0, row);
+	}
+
+	private isAfter(row: TableRow, otherRow: TableRow): boolean {
+		if (row.chunkIndex !== otherRow.chunkIndex) return row.chunkIndex > otherRow.chunkIndex;
+		const chunk = this.getChunk(row.chunkIndex);
+		return chunk.indexOf(row) > chunk.indexOf(otherRow);
 	}
 
 	private markChunkDirty(chunkIndex: number): void {

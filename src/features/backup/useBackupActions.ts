@@ -57,9 +57,11 @@ export function useBackupActions(sessionIds: readonly string[] | undefined): Bac
 	return {
 		status,
 		shareBackup: () =>
-			shareBackup().catch((error) => showError(getUserMessage(error, FILE_WRITE_FAILURE_MESSAGE))),
+			void shareBackup().catch((error) =>
+				showError(getUserMessage(error, FILE_WRITE_FAILURE_MESSAGE)),
+			),
 		pickAndImport: () =>
-			pickAndImport().catch((error) =>
+			void pickAndImport().catch((error) =>
 				showError(
 					`${getUserMessage(error, "This file couldn’t be opened.")} Nothing on this phone was changed.`,
 				),

@@ -107,7 +107,7 @@ export function CombineScreen({ route, navigation }: ScreenProps<"Combine">) {
 				icon="combine"
 				isBusy={isWorking}
 				isDisabled={!rows || isOverLimit}
-				onPress={combineSessions}
+				onPress={() => void combineSessions()}
 			/>
 		</>
 	);

@@ -51,16 +51,14 @@ export class SessionRepository {
 	/** `knownChunkCount` comes from the summary, and reveals a lost chunk at the end. */
 	loadSession(sessionId: string, knownChunkCount: number): LoadedSession {
 		const chunks: (TableRow[] | null)[] = [];
-		let insertionIndex = 0;
+
 		for (let chunkIndex = 0; ; chunkIndex++) {
 			const chunk = this.persistence.readValue(
 				storageKeys.getChunkKey(sessionId, chunkIndex),
 				isChunkRecord,
 			);
 			if (chunk.status === "missing" && chunkIndex >= knownChunkCount) break;
-			chunks.push(
-				chunk.value?.map((record) => decodeRow(record, chunkIndex, insertionIndex++)) ?? null,
-			);
+			chunks.push(chunk.value?.map((record) => decodeRow(record, chunkIndex)) ?? null);
 		}
 		const expectedList = this.persistence.readValue(
 			storageKeys.getExpectedListKey(sessionId),

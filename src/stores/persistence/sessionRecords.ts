@@ -32,7 +32,7 @@ export function encodeRow(row: ScanRow): RowRecord {
 	return [row.id, row.value, row.symbology, row.quantity, row.scannedAt, row.source, row.note];
 }
 
-export function decodeRow(record: RowRecord, chunkIndex: number, insertionIndex: number): TableRow {
+export function decodeRow(record: RowRecord, chunkIndex: number): TableRow {
 	// Indexing instead of destructuring avoids one iterator per row on Hermes.
 	return {
 		id: record[0],
@@ -43,7 +43,6 @@ export function decodeRow(record: RowRecord, chunkIndex: number, insertionIndex:
 		source: record[5],
 		note: record[6],
 		chunkIndex,
-		insertionIndex,
 	};
 }
 

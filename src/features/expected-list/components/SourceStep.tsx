@@ -107,7 +107,7 @@ export function SourceStep({ sessionId, text, onChangeText, onDraft }: SourceSte
 					label={isReading ? "Reading the list…" : "Continue"}
 					isBusy={isReading}
 					isDisabled={!isReading && text.trim() === ""}
-					onPress={() => loadDraft(() => readText(text))}
+					onPress={() => void loadDraft(() => readText(text))}
 				/>
 			}
 		>
@@ -121,11 +121,17 @@ export function SourceStep({ sessionId, text, onChangeText, onDraft }: SourceSte
 				{error !== null && <Notice message={error} tone="danger" style={styles.notice} />}
 				<Section label="Where is the list?">
 					<CardList>
-						{renderSource("fileUp", "Choose a file", "Excel, CSV or text", () =>
-							loadDraft(readFile),
+						{renderSource(
+							"fileUp",
+							"Choose a file",
+							"Excel, CSV or text",
+							() => void loadDraft(readFile),
 						)}
-						{renderSource("paste", "Paste from clipboard", "Copied cells or lines", () =>
-							loadDraft(readClipboard),
+						{renderSource(
+							"paste",
+							"Paste from clipboard",
+							"Copied cells or lines",
+							() => void loadDraft(readClipboard),
 						)}
 						{otherSummaries.length > 0 &&
 							renderSource("layers", "Use another session", "Its codes and quantities", () =>
