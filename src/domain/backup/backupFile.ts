@@ -1,4 +1,3 @@
-import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { lightFormat } from "date-fns/lightFormat";
 import type { ZodType } from "zod";
 import type { ExportFile } from "@/domain/export/output";

@@ -1,38 +1,33 @@
-import escapeRegExp from "lodash/escapeRegExp";
 import type { CheckEntry } from "@/domain/expected-list/checkReport";
 import type { ScanRow, Session } from "./session";
 
-/** Keeps the items for which `matchesItem` finds `query` in a text, ignoring case. */
-function filterByQuery<T>(
-	items: readonly T[],
+/** Keeps the items that contain `query` in `textKey` or `otherTextKey`, ignoring case. */
+function filterByQuery<Key extends string, Item extends Record<Key, string>>(
+	items: readonly Item[],
 	query: string,
-	matchesItem: (item: T, pattern: RegExp) => boolean,
-): readonly T[] {
-	const trimmedQuery = query.trim();
-	if (trimmedQuery === "") return items;
-	const pattern = new RegExp(escapeRegExp(trimmedQuery), "i");
-	return items.filter((item) => matchesItem(item, pattern));
+	textKey: Key,
+	otherTextKey?: Key,
+): readonly Item[] {
+	const searchText = query.trim().toLowerCase();
+	if (searchText === "") return items;
+	return items.filter((item) => {
+		if (item[textKey].toLowerCase().includes(searchText)) return true;
+		const otherText = otherTextKey ? item[otherTextKey] : "";
+		return otherText !== "" && otherText.toLowerCase().includes(searchText);
+	});
 }
 
 export function searchSessions<T extends Session>(
 	sessions: readonly T[],
 	query: string,
 ): readonly T[] {
-	return filterByQuery(sessions, query, ({ name }, pattern) => pattern.test(name));
+	return filterByQuery(sessions, query, "name");
 }
 
 export function searchRows<T extends ScanRow>(rows: readonly T[], query: string): readonly T[] {
-	return filterByQuery(
-		rows,
-		query,
-		({ value, note }, pattern) => pattern.test(value) || (note !== "" && pattern.test(note)),
-	);
+	return filterByQuery(rows, query, "value", "note");
 }
 
 export function searchReport(report: readonly CheckEntry[], query: string): readonly CheckEntry[] {
-	return filterByQuery(
-		report,
-		query,
-		({ value, description }, pattern) => pattern.test(value) || pattern.test(description),
-	);
+	return filterByQuery(report, query, "value", "description");
 }
