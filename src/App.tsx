@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -9,6 +8,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AppContext, useServices, useSettings } from "@/components/AppContext";
 import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
+import { SheetProvider } from "@/components/ui/SheetProvider";
 import { ToastProvider } from "@/components/ui/Toast";
 import { useSaveRecovery } from "@/components/useSaveRecovery";
 import { ErrorScreen } from "@/features/error/ErrorScreen";
@@ -31,9 +31,9 @@ function Screens() {
 	// This boundary is below the stores, so a retry keeps the changes that are not saved yet.
 	return (
 		<ErrorBoundary renderFallback={renderErrorScreen}>
-			<BottomSheetModalProvider>
+			<SheetProvider>
 				<RootNavigator />
-			</BottomSheetModalProvider>
+			</SheetProvider>
 		</ErrorBoundary>
 	);
 }

@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
 import { copyFileSync } from "node:fs";
 import { parseArgs } from "node:util";
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "./expoCli";
 
 const PUBLIC_DIRECTORY = "dev/public";
 
@@ -16,13 +17,11 @@ console.log(`\nBrowser preview: http://localhost:${values.port}/preview.html\n`)
 
 const server = spawn(
 	process.execPath,
-	[require.resolve("expo/bin/cli"), "start", "--dev-client", "--port", values.port],
+	[EXPO_CLI_PATH, "start", "--dev-client", "--port", values.port],
 	{
 		stdio: "inherit",
 		env: {
-			EXPO_OFFLINE: "1",
-			EXPO_NO_TELEMETRY: "1",
-			...process.env,
+			...EXPO_ENVIRONMENT,
 			APP_VARIANT: "development",
 			EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY,
 		},

@@ -64,6 +64,7 @@ test("Templates", async ({ app, capture }) => {
 	await app.pressButtons("Delete");
 	await capture("templates-delete-confirmation");
 	await app.pressButtons("Cancel", "Actions for CSV", /^Duplicate/);
+	await capture("editor-duplicate");
 	for (const name of ["Excel", "JSON", "Text", "CSV"]) {
 		await app.selectOption(name);
 		await capture(`editor-${name.toLowerCase()}`);

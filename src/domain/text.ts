@@ -17,14 +17,20 @@ export function truncateText(text: string, maxLength: number): string {
 	return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join("");
 }
 
-const CONTROL_PICTURES_OFFSET = 0x2400;
+const CONTROL_CHARACTER_NAMES =
+	"NUL SOH STX ETX EOT ENQ ACK BEL BS TAB LF VT FF CR SO SI DLE DC1 DC2 DC3 DC4 NAK SYN ETB CAN EM SUB ESC FS GS RS US".split(
+		" ",
+	);
 
-/** Replaces C0 control characters and DEL with their Unicode Control Pictures (GS becomes ␝). */
+/**
+ * Replaces C0 control characters and DEL with their names, such as ‹GS›. The bundled fonts have
+ * no glyphs for the Unicode Control Pictures.
+ */
 export function formatVisibleText(text: string): string {
 	// biome-ignore lint/suspicious/noControlCharactersInRegex: control characters are the target.
-	return text.replace(/[\u0000-\u001f\u007f]/g, (character) =>
-		character === "\u007f"
-			? "␡"
-			: String.fromCharCode(CONTROL_PICTURES_OFFSET + character.charCodeAt(0)),
+	const controlPattern = /[\u0000-\u001f\u007f]/g;
+	return text.replace(
+		controlPattern,
+		(character) => `‹${CONTROL_CHARACTER_NAMES[character.charCodeAt(0)] ?? "DEL"}›`,
 	);
 }

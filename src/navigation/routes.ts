@@ -24,6 +24,13 @@ export type StackParamList = {
 	Backup: { sessionIds?: string[] };
 };
 
+/** The routes that leave the screen under them visible. */
+export const FORM_SHEET_ROUTES: readonly string[] = [
+	"ManualEntry",
+	"RowEditor",
+	"QuantityEntry",
+] satisfies (keyof StackParamList)[];
+
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
 	StackParamList,
 	Name

@@ -1,9 +1,13 @@
+import { type ComponentRef, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from "@/theme/layout";
 import { createThemedStyles, useStyles } from "@/theme/ThemeContext";
 import type { ChoiceProps } from "./choice";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+/** A row scrolls to keep the checked chip at most this far from its start. */
+const CHECKED_CHIP_INSET = 130;
 
 /** The chips wrap, or with `isScrollable` form one row that extends over the screen margins. */
 export function ChipGroup<T>({
@@ -14,6 +18,19 @@ export function ChipGroup<T>({
 	isScrollable,
 }: ChoiceProps<T> & { isScrollable?: boolean }) {
 	const styles = useStyles(themedStyles);
+	const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+	const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
+	const checkedOffset = offsetsByValue[String(value)];
+	useEffect(() => {
+		if (checkedOffset !== undefined)
+			scrollViewRef.current?.scrollTo({ x: Math.max(0, checkedOffset - CHECKED_CHIP_INSET) });
+	}, [checkedOffset]);
+
+	function storeOffset(optionValue: T, offset: number) {
+		if (isScrollable)
+			setOffsetsByValue((offsets) => ({ ...offsets, [String(optionValue)]: offset }));
+	}
+
 	const chips = (
 		<View
 			role="radiogroup"
@@ -28,6 +45,7 @@ export function ChipGroup<T>({
 						role="radio"
 						aria-checked={isChecked}
 						onPress={() => onChange(option.value)}
+						onLayout={(event) => storeOffset(option.value, event.nativeEvent.layout.x)}
 						style={styles.touchTarget}
 					>
 						<View style={[styles.chip, isChecked && styles.chipChecked]}>
@@ -47,6 +65,7 @@ export function ChipGroup<T>({
 	if (!isScrollable) return chips;
 	return (
 		<ScrollView
+			ref={scrollViewRef}
 			horizontal
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { useColors } from "@/theme/ThemeContext";
 import { ICONS, type IconName } from "./icons";
 
@@ -8,6 +9,14 @@ export function Icon({ name, size = 20, color, strokeWidth = 1.8 }: IconProps) {
 	const colors = useColors();
 	const Glyph = ICONS[name];
 	return (
-		<Glyph aria-hidden size={size} color={color ?? colors.textPrimary} strokeWidth={strokeWidth} />
+		<Glyph
+			aria-hidden
+			size={size}
+			color={color ?? colors.textPrimary}
+			strokeWidth={strokeWidth}
+			style={styles.icon}
+		/>
 	);
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

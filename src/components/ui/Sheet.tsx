@@ -12,6 +12,7 @@ import { CONTENT_COLUMN, RADII, SCREEN_MARGIN } from "@/theme/layout";
 import { SLOW_TIMING } from "@/theme/motion";
 import { createThemedStyles, useColors, useStyles } from "@/theme/ThemeContext";
 import { IconButton } from "./IconButton";
+import { useModalAccessibility } from "./SheetProvider";
 import { Text } from "./Text";
 import { useBackHandler } from "./useBackHandler";
 
@@ -56,6 +57,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 	const modalRef = useRef<BottomSheetModal>(null);
 	const isMountedRef = useRef(false);
 	useBackHandler(true, onClose);
+	useModalAccessibility();
 	useEffect(() => {
 		isMountedRef.current = true;
 		Keyboard.dismiss();

@@ -6,7 +6,7 @@ import { RADII, SCREEN_MARGIN } from "@/theme/layout";
 import { createThemedStyles, useColors, useStyles } from "@/theme/ThemeContext";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
-import { type MessageTone, TONE_COLORS, TONE_ICONS } from "./tone";
+import { type MessageTone, TONE_ICONS } from "./tone";
 import { useAnnouncement } from "./useAnnouncement";
 
 const SUCCESS_TIMEOUT_MS = 2_500;
@@ -35,8 +35,8 @@ function Toast({ message, tone }: ToastContent) {
 			exiting={FadeOut.duration(200)}
 			style={styles.toast}
 		>
-			<Icon name={TONE_ICONS[tone]} size={18} color={colors[TONE_COLORS[tone].foreground]} />
-			<Text variant="control" style={styles.text}>
+			<Icon name={TONE_ICONS[tone]} size={18} color={colors.inverseText} />
+			<Text variant="control" color="inverseText" style={styles.text}>
 				{message}
 			</Text>
 		</Animated.View>
@@ -78,9 +78,7 @@ const themedStyles = createThemedStyles((colors) => ({
 		paddingHorizontal: 16,
 		paddingVertical: 12,
 		borderRadius: RADII.bar,
-		borderWidth: 1,
-		borderColor: colors.border,
-		backgroundColor: colors.surface,
+		backgroundColor: colors.inverseSurface,
 		boxShadow: `0 8px 24px ${colors.shadow}`,
 	},
 	text: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { unzipSync, zipSync } from "fflate";
+import { strFromU8, unzipSync, zipSync } from "fflate";
 import readXlsxFile, { type Sheet } from "read-excel-file/universal";
 import { UserError } from "@/domain/UserError";
 import { cleanCell, DATE_CELL_SUFFIX, isGtin } from "./cellValues";
@@ -55,7 +55,24 @@ function createUncompressedArchive(bytes: Uint8Array): Uint8Array {
 			return true;
 		},
 	});
+	assertSheetWithinRowLimit(entries);
 	return zipSync(entries, { level: 0 });
+}
+
+/** Counting rows in the XML takes a fraction of the time that parsing it does. */
+function assertSheetWithinRowLimit(entries: Record<string, Uint8Array>): void {
+	const filledRowCounts = Object.entries(entries)
+		.filter(([name]) => /^xl\/worksheets\/[^/]+\.xml$/.test(name))
+		.map(
+			([, xml]) =>
+				strFromU8(xml)
+					.split("</row>")
+					.filter((row) => /<[vt]>[^<]/.test(row)).length,
+		)
+		.filter((rowCount) => rowCount > 0);
+	const exceedsLimit = (rowCount: number) => rowCount > MAX_SOURCE_ROW_COUNT;
+	if (filledRowCounts.length > 0 && filledRowCounts.every(exceedsLimit))
+		throw createRowLimitError();
 }
 
 function createRows(data: Sheet<string>["data"]): ListRow[] {

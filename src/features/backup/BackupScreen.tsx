@@ -23,7 +23,7 @@ export function BackupScreen({ route }: ScreenProps<"Backup">) {
 	const showToast = useShowToast();
 	const { status, shareBackup, pickAndImport } = useBackupActions(sessionIds);
 	const templateCount = useStore(useStores().templates.state, (state) => state.templates.length);
-	const allSummaries = useSessions((state) => state.summaries);
+	const { summaries: allSummaries, unreadableSessionIds } = useSessions((state) => state);
 	const summaries = sessionIds
 		? allSummaries.filter(({ id }) => sessionIds.includes(id))
 		: allSummaries;
@@ -87,6 +87,9 @@ export function BackupScreen({ route }: ScreenProps<"Backup">) {
 							leading={<IconTile icon="archive" tone="accent" />}
 						/>
 					</CardList>
+					{!sessionIds && unreadableSessionIds.length > 0 && (
+						<Notice message="An unreadable session is left out. Recover its rows in Sessions to include them." />
+					)}
 				</Section>
 				<Section label="How it works">
 					<CardList>

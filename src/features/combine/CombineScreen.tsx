@@ -122,7 +122,7 @@ export function CombineScreen({ route, navigation }: ScreenProps<"Combine">) {
 				<View style={styles.cards}>
 					<ScreenTitle
 						title="Combine"
-						summary={`${formatCount(sources.length, "session")} · originals stay as they are`}
+						summary={`${formatCount(sources.length, "session")} · originals are kept`}
 					/>
 					<SourceList sources={sources} />
 					{overlap && (

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
 		borderWidth: 3.5,
 		boxShadow: `0 0 0 1px ${CAMERA_COLORS.markerEdge}`,
 	},
-	dashed: { borderWidth: 2, borderStyle: "dashed" },
+	dashed: { borderStyle: "dashed" },
 	pulse: {
 		position: "absolute",
 		inset: -PULSE_SPREAD,

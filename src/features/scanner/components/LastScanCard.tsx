@@ -9,13 +9,14 @@ import { Touchable } from "@/components/ui/Touchable";
 import { SYMBOLOGY_LABELS } from "@/domain/codes/symbology";
 import type { ScanOutcome } from "@/domain/sessions/duplicateRule";
 import { formatInteger } from "@/domain/text";
-import { MIN_TOUCH_SIZE, RADII } from "@/theme/layout";
+import { MIN_TOUCH_SIZE, RADII, useIsCompact } from "@/theme/layout";
 import { createThemedStyles, useStyles } from "@/theme/ThemeContext";
 import { LIMITED_FONT_SCALE } from "@/theme/typography";
 import { useLastScanOutcomes } from "../hooks/useLastScanOutcomes";
 
 function CodeCard({ sessionId, outcome }: { sessionId: string; outcome: ScanOutcome }) {
 	const styles = useStyles(themedStyles);
+	const isCompact = useIsCompact();
 	const navigation = useNavigation();
 	const { sessions, rows } = useStores();
 	const row = useSessions(() => sessions.getTable(sessionId).findRow(outcome.row));
@@ -29,7 +30,7 @@ function CodeCard({ sessionId, outcome }: { sessionId: string; outcome: ScanOutc
 		<View role="group" aria-label="Last scan" style={styles.card}>
 			<View style={styles.text}>
 				<Text
-					variant="code"
+					variant={isCompact ? "data" : "code"}
 					numberOfLines={1}
 					ellipsizeMode="middle"
 					maxFontSizeMultiplier={LIMITED_FONT_SCALE}

@@ -133,10 +133,10 @@ const styles = StyleSheet.create({
 	header: { flexDirection: "row" },
 	pills: {
 		flexDirection: "row",
-		flexWrap: "wrap",
+
 		justifyContent: "center",
 		gap: 8,
 		pointerEvents: "box-none",
 	},
-	firstBottomRow: { marginTop: "auto" },
+	firstBottomRow: { marginTop: "auto", flexWrap: "wrap" },
 });

@@ -6,6 +6,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { DuplicateRule } from "@/domain/settings";
 import { formatInteger } from "@/domain/text";
 import { CAMERA_COLORS } from "@/theme/colors";
+import { useIsCompact } from "@/theme/layout";
 import { LIMITED_FONT_SCALE } from "@/theme/typography";
 import { useLastScanOutcomes } from "../hooks/useLastScanOutcomes";
 import { cameraStyles } from "./cameraStyles";
@@ -41,10 +42,11 @@ export function ProgressPill({ sessionId }: { sessionId: string }) {
 }
 
 export function DuplicateRulePill({ onPress }: { onPress: () => void }) {
+	const isCompact = useIsCompact();
 	const duplicateRule = useSettings((settings) => settings.duplicateRule);
 	return (
 		<Touchable onPress={onPress} style={cameraStyles.pill}>
-			<Icon name="repeat" size={15} color={CAMERA_COLORS.text} />
+			{!isCompact && <Icon name="repeat" size={15} color={CAMERA_COLORS.text} />}
 			<PillText text={`Repeats: ${RULE_LABELS[duplicateRule]}`} />
 			<Icon name="chevronDown" size={16} color={CAMERA_COLORS.text} />
 		</Touchable>
@@ -54,11 +56,12 @@ export function DuplicateRulePill({ onPress }: { onPress: () => void }) {
 /** Reverts the last scan or batch. Renders nothing before the first scan. */
 export function UndoPill({ sessionId }: { sessionId: string }) {
 	const { rows } = useStores();
+	const isCompact = useIsCompact();
 	const codeCount = useLastScanOutcomes(sessionId).length;
 	if (codeCount === 0) return null;
 	return (
 		<Touchable onPress={() => rows.undoLastScan()} style={cameraStyles.pill}>
-			<Icon name="undo" size={17} color={CAMERA_COLORS.text} />
+			{!isCompact && <Icon name="undo" size={17} color={CAMERA_COLORS.text} />}
 			<PillText text={codeCount === 1 ? "Undo" : `Undo ${codeCount}`} />
 		</Touchable>
 	);

@@ -7,7 +7,7 @@ import { cameraStyles } from "./cameraStyles";
 
 export function ZoomSlider({ zoom, onChange }: { zoom: number; onChange: (zoom: number) => void }) {
 	return (
-		<View style={cameraStyles.pill}>
+		<View style={[cameraStyles.pill, styles.pill]}>
 			<Icon name="zoomOut" size={16} color={CAMERA_COLORS.text} />
 			<Slider
 				accessibilityLabel="Zoom"
@@ -25,4 +25,7 @@ export function ZoomSlider({ zoom, onChange }: { zoom: number; onChange: (zoom: 
 	);
 }
 
-const styles = StyleSheet.create({ slider: { width: 148, height: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+	pill: { width: 228, flexShrink: 1 },
+	slider: { flex: 1, height: MIN_TOUCH_SIZE },
+});

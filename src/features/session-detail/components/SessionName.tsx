@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
@@ -43,6 +44,7 @@ function getTitleVariant(name: string) {
 export function SessionName({ name, onRename }: SessionNameProps) {
 	const colors = useColors();
 	const [isEditing, setIsEditing] = useState(false);
+	if (!useIsFocused() && isEditing) setIsEditing(false);
 	if (isEditing)
 		return <NameField name={name} onRename={onRename} onEnd={() => setIsEditing(false)} />;
 	return (

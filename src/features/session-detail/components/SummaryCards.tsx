@@ -10,9 +10,7 @@ import { formatCount, formatInteger } from "@/domain/text";
 function Figure({ count, noun }: { count: number; noun: string }) {
 	return (
 		<View accessible role="group" aria-label={formatCount(count, noun)} style={styles.figure}>
-			<Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
-				{formatInteger(count)}
-			</Text>
+			<Text variant="figure">{formatInteger(count)}</Text>
 			<Text variant="label">{count === 1 ? noun : `${noun}s`}</Text>
 		</View>
 	);
@@ -50,7 +48,7 @@ export function ProgressCard({ progress, totals }: { progress: CheckProgress; to
 
 const styles = StyleSheet.create({
 	card: { paddingHorizontal: 16, paddingVertical: 14, gap: 10 },
-	row: { flexDirection: "row" },
+	row: { flexDirection: "row", flexWrap: "wrap" },
 	progressLine: { alignItems: "center", gap: 8 },
-	figure: { flex: 1, gap: 2 },
+	figure: { flexGrow: 1, gap: 2 },
 });

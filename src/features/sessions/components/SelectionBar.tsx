@@ -7,7 +7,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { formatInteger } from "@/domain/text";
 import type { ColorName } from "@/theme/colors";
-import { MIN_TOUCH_SIZE, RADII } from "@/theme/layout";
+import { MIN_TOUCH_SIZE, RADII, useIsCompact } from "@/theme/layout";
 import { createThemedStyles, useColors, useStyles } from "@/theme/ThemeContext";
 import { LIMITED_FONT_SCALE } from "@/theme/typography";
 
@@ -52,6 +52,7 @@ export function SelectionBar({
 	onDelete,
 }: SelectionBarProps) {
 	const styles = useStyles(themedStyles);
+	const isCompact = useIsCompact();
 	const countText = `${formatInteger(selectedCount)} selected`;
 	useAnnouncement(countText);
 	return (
@@ -63,8 +64,13 @@ export function SelectionBar({
 				size={MIN_TOUCH_SIZE}
 				onPress={onCancel}
 			/>
-			<Text variant="control" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={styles.count}>
-				{countText}
+			<Text
+				variant={isCompact ? "heading" : "control"}
+				aria-label={countText}
+				maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+				style={styles.count}
+			>
+				{isCompact ? formatInteger(selectedCount) : countText}
 			</Text>
 			<Action label="Combine" icon="combine" isDisabled={selectedCount < 2} onPress={onCombine} />
 			<Action label="Share" icon="share" isDisabled={selectedCount === 0} onPress={onBackUp} />
