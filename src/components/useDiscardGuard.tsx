@@ -19,9 +19,10 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
 		else setBlockedAction(data.action);
 	});
 	return {
-		closeScreen: (navigate = navigation.goBack) => {
+		closeScreen: (navigate) => {
 			isClosingRef.current = true;
-			navigate();
+			if (navigate) navigate();
+			else navigation.goBack();
 		},
 		discardSheet: blockedAction && (
 			<ConfirmationSheet

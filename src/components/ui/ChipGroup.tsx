@@ -19,16 +19,15 @@ export function ChipGroup<T>({
 }: ChoiceProps<T> & { isScrollable?: boolean }) {
 	const styles = useStyles(themedStyles);
 	const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-	const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
-	const checkedOffset = offsetsByValue[String(value)];
+	const [offsetsByValue, setOffsetsByValue] = useState(() => new Map<T, number>());
+	const checkedOffset = offsetsByValue.get(value);
 	useEffect(() => {
 		if (checkedOffset !== undefined)
 			scrollViewRef.current?.scrollTo({ x: Math.max(0, checkedOffset - CHECKED_CHIP_INSET) });
 	}, [checkedOffset]);
 
 	function storeOffset(optionValue: T, offset: number) {
-		if (isScrollable)
-			setOffsetsByValue((offsets) => ({ ...offsets, [String(optionValue)]: offset }));
+		if (isScrollable) setOffsetsByValue((offsets) => new Map(offsets).set(optionValue, offset));
 	}
 
 	const chips = (

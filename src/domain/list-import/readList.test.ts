@@ -70,6 +70,22 @@ describe("refused files", () => {
 });
 
 describe("workbooks", () => {
+	const createLongSheet = () => Array.from({ length: 21_001 }, (_, index) => [index + 1]);
+
+	it("refuses a sheet over the row limit", async () => {
+		await expect(readItems(await createWorkbook(createLongSheet()))).rejects.toThrow(
+			"more than 20,000 lines",
+		);
+	});
+
+	it("reads the list beside another sheet that is over the row limit", async () => {
+		const bytes = await createWorkbook(createLongSheet(), [
+			["EAN", "Qty", "Name"],
+			[4006381333931, 12, "Stift, grün"],
+		]);
+		expect(await readItems(bytes)).toEqual(LIST_ITEMS);
+	});
+
 	it("reads number, formula and text cells", async () => {
 		const row = [4006381333931, { formula: "1.2*10", result: 11.999999999999998 }, "Stift, grün"];
 		const bytes = await createWorkbook([["EAN", "Qty", "Name"], row]);
