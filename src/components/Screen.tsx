@@ -2,12 +2,16 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, use } from "react";
 import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { CONTENT_COLUMN, HEADER_BUTTON_SIZE, SCREEN_MARGIN } from "@/theme/layout";
+import { BUTTON_HEIGHT, CONTENT_COLUMN, HEADER_BUTTON_SIZE, SCREEN_MARGIN } from "@/theme/layout";
 import { createThemedStyles, useStyles } from "@/theme/ThemeContext";
 import { UnsavedBanner } from "./UnsavedBanner";
 import { IconButton } from "./ui/IconButton";
 import { Logo } from "./ui/Logo";
+
+/** The space that a focused field keeps above the keyboard, to clear a sticky footer. */
+export const STICKY_FOOTER_OFFSET = BUTTON_HEIGHT + 36;
 
 type ScreenProps = {
 	/** The controls at the end of the header row. */
@@ -16,11 +20,13 @@ type ScreenProps = {
 	header?: ReactNode;
 	/** The screen's main actions, fixed below the content. */
 	footer?: ReactNode;
+	/** Moves the footer up with the keyboard, for a form whose action it holds. */
+	isFooterSticky?: boolean;
 	children: ReactNode;
 };
 
 /** The frame of a screen. A tab shows the logo in its header; any other shows a back button. */
-export function Screen({ actions, header, footer, children }: ScreenProps) {
+export function Screen({ actions, header, footer, isFooterSticky = false, children }: ScreenProps) {
 	const styles = useStyles(themedStyles);
 	const navigation = useNavigation();
 	const insets = useSafeAreaInsets();
@@ -52,7 +58,15 @@ export function Screen({ actions, header, footer, children }: ScreenProps) {
 					{children}
 					{footer ? <View style={styles.footerFade} /> : null}
 				</View>
-				{footer ? <View style={styles.footer}>{footer}</View> : null}
+				{footer ? (
+					<KeyboardStickyView
+						enabled={isFooterSticky}
+						offset={{ opened: insets.bottom }}
+						style={styles.footer}
+					>
+						{footer}
+					</KeyboardStickyView>
+				) : null}
 			</View>
 		</View>
 	);
@@ -80,5 +94,11 @@ const themedStyles = createThemedStyles((colors) => ({
 		backgroundImage: `linear-gradient(to bottom, ${colors.background}00, ${colors.background})`,
 	},
 	banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: 8 },
-	footer: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingTop: 6, paddingBottom: 14 },
+	footer: {
+		gap: 10,
+		paddingHorizontal: SCREEN_MARGIN,
+		paddingTop: 6,
+		paddingBottom: 14,
+		backgroundColor: colors.background,
+	},
 }));

@@ -21,6 +21,6 @@ export function Section({ label, action, children }: SectionProps) {
 
 const styles = StyleSheet.create({
 	header: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 44, marginTop: 4 },
-	label: { flex: 1 },
+	label: { flex: 1, paddingVertical: 12 },
 	content: { gap: 10 },
 });

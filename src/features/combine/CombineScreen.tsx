@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useStores } from "@/components/AppContext";
 import { formatDamageWarning } from "@/components/messages";
-import { Screen } from "@/components/Screen";
+import { Screen, STICKY_FOOTER_OFFSET } from "@/components/Screen";
 import { SessionItem } from "@/components/SessionItem";
 import { waitForPaint } from "@/components/scheduling";
 import { Button } from "@/components/ui/Button";
@@ -113,9 +113,9 @@ export function CombineScreen({ route, navigation }: ScreenProps<"Combine">) {
 	);
 
 	return (
-		<Screen footer={footer}>
+		<Screen isFooterSticky footer={footer}>
 			<KeyboardAwareScrollView
-				bottomOffset={24}
+				bottomOffset={STICKY_FOOTER_OFFSET}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={SCROLL_CONTENT}
 			>

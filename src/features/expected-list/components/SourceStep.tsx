@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useServices, useSessions, useStores } from "@/components/AppContext";
 import { getUserMessage } from "@/components/messages";
-import { Screen } from "@/components/Screen";
+import { Screen, STICKY_FOOTER_OFFSET } from "@/components/Screen";
 import { waitForPaint } from "@/components/scheduling";
 import { Button } from "@/components/ui/Button";
 import { CardList } from "@/components/ui/Card";
@@ -102,6 +102,7 @@ export function SourceStep({ sessionId, text, onChangeText, onDraft }: SourceSte
 
 	return (
 		<Screen
+			isFooterSticky
 			footer={
 				<Button
 					label={isReading ? "Reading the list…" : "Continue"}
@@ -112,7 +113,7 @@ export function SourceStep({ sessionId, text, onChangeText, onDraft }: SourceSte
 			}
 		>
 			<KeyboardAwareScrollView
-				bottomOffset={24}
+				bottomOffset={STICKY_FOOTER_OFFSET}
 				keyboardShouldPersistTaps="handled"
 				keyboardDismissMode="on-drag"
 				contentContainerStyle={SCROLL_CONTENT}

@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { formatCount, formatInteger } from "@/domain/text";
 import { BUTTON_HEIGHT, RADII, useIsCompact } from "@/theme/layout";
+import { LIMITED_FONT_SCALE } from "@/theme/typography";
 import { cameraStyles } from "./cameraStyles";
 
 const SIDE_WIDTH = 92;
@@ -36,7 +37,12 @@ export function CountBar({ sessionId, onDone }: { sessionId: string; onDone: () 
 				<Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={cameraStyles.text}>
 					{formatInteger(rowCount)}
 				</Text>
-				<Text variant="label" isCentered style={cameraStyles.secondaryText}>
+				<Text
+					variant="label"
+					isCentered
+					maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+					style={cameraStyles.secondaryText}
+				>
 					{`${rowCount === 1 ? "code" : "codes"} · ${quantityText.replace(" ", "\u00a0")}`}
 				</Text>
 			</View>

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect } from "react";
 import { useStores } from "@/components/AppContext";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -8,21 +8,22 @@ type SessionExit = { finishScan: () => void; startNewSession: () => void };
 export function useSessionExit({ route, navigation }: ScreenProps<"Scanner">): SessionExit {
 	const { sessionId, isNew } = route.params;
 	const { sessions, rows } = useStores();
-	const isFinishedRef = useRef(false);
 	useEffect(
 		() => () => {
+			const isOpen = navigation
+				.getState()
+				.routes.some(
+					({ params }) => params && "sessionId" in params && params.sessionId === sessionId,
+				);
 			const isEmpty = sessions.findSummary(sessionId)?.rowCount === 0;
-			if (isNew && isEmpty && !isFinishedRef.current) sessions.deleteSessions([sessionId]);
+			if (isNew && isEmpty && !isOpen) sessions.deleteSessions([sessionId]);
 		},
-		[sessions, sessionId, isNew],
+		[navigation, sessions, sessionId, isNew],
 	);
 	// A scan from an earlier visit may have been edited since, so it is not offered for Undo.
 	useEffect(() => rows.clearLastScan(), [rows]);
 	return {
-		finishScan: () => {
-			isFinishedRef.current = true;
-			navigation.popTo("SessionDetail", { sessionId });
-		},
+		finishScan: () => navigation.popTo("SessionDetail", { sessionId }),
 		startNewSession: () =>
 			navigation.replace("Scanner", { sessionId: sessions.createSession(), isNew: true }),
 	};

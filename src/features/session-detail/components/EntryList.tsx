@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef } from "react";
+import { Keyboard } from "react-native";
 import { useSessions, useStores } from "@/components/AppContext";
 import { CardSegment } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -67,6 +68,12 @@ export function EntryList({ sessionId, entries, query, header, emptyReason }: En
 		navigation.navigate("RowEditor", { sessionId, row: { id, chunkIndex } });
 	}
 
+	function deleteRow(row: TableRow) {
+		// The keyboard of a search would cover the Undo snackbar.
+		Keyboard.dismiss();
+		rows.deleteRow(sessionId, row);
+	}
+
 	function openCheckEntry({ value }: CheckEntry) {
 		const matchKey = getMatchKey(value);
 		const row = sessions
@@ -89,7 +96,7 @@ export function EntryList({ sessionId, entries, query, header, emptyReason }: En
 						listDescription={listCheck?.findItem(entry.value)?.description}
 						isUnexpected={sessions.getTable(sessionId).isUnexpected(entry.value)}
 						onEdit={editRow}
-						onDelete={(row) => rows.deleteRow(sessionId, row)}
+						onDelete={deleteRow}
 					/>
 				)}
 			</CardSegment>
