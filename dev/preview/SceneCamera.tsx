@@ -38,7 +38,7 @@ function SceneContent({ scene }: { scene: Scene }) {
 				const paperStyle = {
 					padding: LABEL_MARGIN_DP,
 					margin: -LABEL_MARGIN_DP,
-					borderRadius: 5,
+					borderRadius: 10,
 					background: "#f7f5ef",
 					boxShadow: "0 1px 4px #0005",
 				};

@@ -17,7 +17,7 @@ function assertStorageAvailable(): void {
 	if (getOption("fault") === "storage-full") throw new Error("Cannot write: fault is storage-full");
 }
 
-export const browserStorage: Storage = {
+const browserStorage: Storage = {
 	getString: (key) => localStorage.getItem(KEY_PREFIX + key) ?? undefined,
 	setString: (key, value) => {
 		assertStorageAvailable();

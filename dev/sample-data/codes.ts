@@ -9,7 +9,7 @@ export function createEan13(index: number): Code<Symbology> {
 	return { value: digits + computeCheckDigit(digits), symbology: "ean13" };
 }
 
-export function createSerialCode(index: number): Code<Symbology> {
+function createSerialCode(index: number): Code<Symbology> {
 	return { value: `SN-${20_480_101 + index}`, symbology: "code128" };
 }
 

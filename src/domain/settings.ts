@@ -1,7 +1,7 @@
 import { SYMBOLOGIES, type Symbology } from "./codes/symbology";
 import { isArrayOf, isOneOf, isRecord } from "./guards";
 
-export const DUPLICATE_RULES = ["count", "ignore", "newRow"] as const;
+const DUPLICATE_RULES = ["count", "ignore", "newRow"] as const;
 export const SCAN_MODES = ["continuous", "multi"] as const;
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 

@@ -12,7 +12,7 @@ import type { RowSource } from "@/domain/sessions/session";
 import type { SessionStore } from "./SessionStore";
 import type { SettingsStore } from "./SettingsStore";
 
-export const UNDO_TIMEOUT_MS = 5_000;
+const UNDO_TIMEOUT_MS = 5_000;
 
 export type Scan = Code & { quantity: number };
 

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
 export const SCREEN_MARGIN = 20;
-export const MAX_CONTENT_WIDTH = 640;
+const MAX_CONTENT_WIDTH = 640;
 export const MIN_TOUCH_SIZE = 44;
 export const HEADER_BUTTON_SIZE = 46;
 export const BUTTON_HEIGHT = 56;

@@ -29,7 +29,7 @@ function Grid({ header, rows }: { header: string[] | null; rows: Cell[][] }) {
 						color={row === header ? "textSecondary" : "textPrimary"}
 						numberOfLines={1}
 					>
-						{formatExcerpt(String(row[columnIndex]), MAX_CELL_LENGTH) || " "}
+						{formatExcerpt(String(row[columnIndex]), MAX_CELL_LENGTH) || "\u00a0"}
 					</Text>
 				</View>
 			))}

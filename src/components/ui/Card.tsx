@@ -20,8 +20,9 @@ export function CardSegment({ isFirst, isLast, children, style }: CardSegmentPro
 	const styles = useStyles(themedStyles);
 	return (
 		<View style={[styles.segment, isFirst && styles.first, isLast && styles.last, style]}>
+			{/* Equal in height to the first row's border, since FlashList ignores a 1 dp difference. */}
+			{!isFirst && <View style={styles.divider} />}
 			{children}
-			{!isLast && <View style={styles.divider} />}
 		</View>
 	);
 }

@@ -12,7 +12,7 @@ import { hasDistinctKeys, sessionSchema, templateSchema } from "./backupSchema";
 const BACKUP_FORMAT = "tallymark-backup";
 const BACKUP_VERSION = 1;
 const MAX_BACKUP_MEGABYTES = 50;
-export const MAX_BACKUP_BYTE_LENGTH = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+const MAX_BACKUP_BYTE_LENGTH = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 export type Backup = { sessions: SessionContent[]; templates: ExportTemplate[] };
 

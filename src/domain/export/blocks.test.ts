@@ -1,13 +1,13 @@
-import type { ExportProgress } from "./blocks";
-import { createExportFile, createExportText } from "./output";
-import { createSessionTable } from "./table";
-import { BUILT_IN_TEMPLATES, CSV_TEMPLATE, EXCEL_TEMPLATE, TEXT_TEMPLATE } from "./template";
 import {
 	createNumberedRows,
 	createTableFixture,
 	EXPORTED_AT,
 	IMMEDIATE_TASK,
-} from "./testing/fixtures";
+} from "@dev/testing/export/fixtures";
+import type { ExportProgress } from "./blocks";
+import { createExportFile, createExportText } from "./output";
+import { createSessionTable } from "./table";
+import { BUILT_IN_TEMPLATES, CSV_TEMPLATE, EXCEL_TEMPLATE, TEXT_TEMPLATE } from "./template";
 
 describe("a long export", () => {
 	beforeEach(() => jest.useFakeTimers());

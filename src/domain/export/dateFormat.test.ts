@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { PROPERTY_OPTIONS } from "@dev/testing/export/fixtures";
 import { format } from "date-fns/format";
 import fc from "fast-check";
 import {
@@ -8,7 +9,6 @@ import {
 	findDateFormatHint,
 	formatDateExample,
 } from "./dateFormat";
-import { PROPERTY_OPTIONS } from "./testing/fixtures";
 
 const TOKENS = [
 	..."G y yy yyyy R u Q qqq M MM MMMM Mo LLL w wo I d dd do DDD E EEEE e c i".split(" "),
@@ -68,7 +68,7 @@ describe("createDateFormatter", () => {
 		["Australia/Lord_Howe", [-660, -630]],
 		["Asia/Kathmandu", [-345]],
 	])("equals date-fns format throughout a year in %s", (timeZone, offsetsInMinutes) => {
-		const scriptPath = require.resolve("./testing/compareDateFormats.ts");
+		const scriptPath = require.resolve("@dev/testing/export/compareDateFormats.ts");
 		const output = execFileSync(process.execPath, ["--import", "tsx", scriptPath], {
 			encoding: "utf8",
 			env: { ...process.env, TZ: timeZone },

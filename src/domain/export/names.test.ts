@@ -1,6 +1,6 @@
+import { EXPORTED_AT, PROPERTY_OPTIONS } from "@dev/testing/export/fixtures";
 import fc from "fast-check";
 import { formatExportFileName, formatSheetName } from "./names";
-import { EXPORTED_AT, PROPERTY_OPTIONS } from "./testing/fixtures";
 
 const nameArbitrary = fc.string({
 	unit: fc.oneof(

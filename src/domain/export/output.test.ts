@@ -1,3 +1,11 @@
+import {
+	createColumns,
+	createNumberedRows,
+	createTableFixture,
+	EXPORTED_AT,
+	exportFileText,
+	IMMEDIATE_TASK,
+} from "@dev/testing/export/fixtures";
 import { createExportFile, createExportPreview, createExportText } from "./output";
 import { createCheckReportTable } from "./table";
 import {
@@ -7,14 +15,6 @@ import {
 	JSON_TEMPLATE,
 	TEXT_TEMPLATE,
 } from "./template";
-import {
-	createColumns,
-	createNumberedRows,
-	createTableFixture,
-	EXPORTED_AT,
-	exportFileText,
-	IMMEDIATE_TASK,
-} from "./testing/fixtures";
 
 const BOM = "\ufeff";
 

@@ -6,7 +6,7 @@ import { createCsvFormat, createJsonFormat, createLineFormat } from "./textForma
 import { writeText, writeTextBytes, writeTextSync } from "./textWriter";
 import { writeWorkbook } from "./workbookWriter";
 
-export const PREVIEW_ROW_COUNT = 20;
+const PREVIEW_ROW_COUNT = 20;
 
 const BYTE_ORDER_MARK = "\ufeff";
 

@@ -1,15 +1,15 @@
-import { Workbook } from "exceljs";
-import fc from "fast-check";
-import { parse } from "papaparse";
-import { createCheckReportTable, type ExportTable } from "./table";
-import { CSV_TEMPLATE, EXCEL_TEMPLATE, type ExportTemplate, JSON_TEMPLATE } from "./template";
 import {
 	createColumns,
 	createTableFixture,
 	exportBytes,
 	exportFileText,
 	PROPERTY_OPTIONS,
-} from "./testing/fixtures";
+} from "@dev/testing/export/fixtures";
+import { Workbook } from "exceljs";
+import fc from "fast-check";
+import { parse } from "papaparse";
+import { createCheckReportTable, type ExportTable } from "./table";
+import { CSV_TEMPLATE, EXCEL_TEMPLATE, type ExportTemplate, JSON_TEMPLATE } from "./template";
 
 async function readSheets(table: ExportTable) {
 	const workbook = new Workbook();

@@ -1,10 +1,10 @@
+import { createColumns } from "@dev/testing/export/fixtures";
 import {
 	BUILT_IN_TEMPLATES,
 	CSV_TEMPLATE,
 	type ExportTemplate,
 	isExportTemplate,
 } from "./template";
-import { createColumns } from "./testing/fixtures";
 import { findOutputError, hasTemplateErrors, validateTemplate } from "./validateTemplate";
 
 function validateOverrides(overrides: Partial<ExportTemplate>) {

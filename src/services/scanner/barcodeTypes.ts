@@ -2,7 +2,7 @@ import type { BarcodeType } from "expo-camera";
 import { SYMBOLOGIES, type Symbology } from "@/domain/codes/symbology";
 
 /** expo-camera names ITF of every length "itf14"; its other type names equal ours. */
-export function getBarcodeType(symbology: Symbology): BarcodeType {
+function getBarcodeType(symbology: Symbology): BarcodeType {
 	return symbology === "itf" ? "itf14" : symbology;
 }
 

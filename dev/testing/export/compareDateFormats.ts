@@ -1,7 +1,7 @@
 // Runs in a child process, because a Jest worker cannot change its time zone. Prints the UTC
 // offsets that it covered and each time at which createDateFormatter and date-fns disagree.
 import { format } from "date-fns/format";
-import { createDateFormatter } from "../dateFormat";
+import { createDateFormatter } from "@/domain/export/dateFormat";
 
 const DATE_FORMAT = "EEE yyyy-MM-dd HH:mm:ss h a XXX";
 const MINUTE_MS = 60_000;

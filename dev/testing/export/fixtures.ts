@@ -1,8 +1,13 @@
+import type { ExportTask } from "@/domain/export/blocks";
+import { createExportFile } from "@/domain/export/output";
+import { createSessionTable, type ExportTable } from "@/domain/export/table";
+import {
+	COLUMN_KEYS,
+	type ColumnKey,
+	type ExportTemplate,
+	type TemplateColumn,
+} from "@/domain/export/template";
 import type { ScanRow } from "@/domain/sessions/session";
-import type { ExportTask } from "../blocks";
-import { createExportFile } from "../output";
-import { createSessionTable, type ExportTable } from "../table";
-import { COLUMN_KEYS, type ColumnKey, type ExportTemplate, type TemplateColumn } from "../template";
 
 export const PROPERTY_OPTIONS = { seed: 20_270_110, numRuns: 150 };
 
@@ -11,7 +16,7 @@ export const IMMEDIATE_TASK: ExportTask = { yieldToUi: () => Promise.resolve() }
 /** 2027-01-10 14:40 in local time. */
 export const EXPORTED_AT = new Date(2027, 0, 10, 14, 40);
 
-export function createRow(overrides: Partial<ScanRow> = {}): ScanRow {
+function createRow(overrides: Partial<ScanRow> = {}): ScanRow {
 	return {
 		id: "row",
 		value: "4006381333931",
