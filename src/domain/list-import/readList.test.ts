@@ -1,6 +1,6 @@
+import { createTableFixture, exportBytes } from "@dev/testing/export/fixtures";
 import { type CellValue, Workbook } from "exceljs";
 import { CSV_TEMPLATE, EXCEL_TEMPLATE, TEXT_TEMPLATE } from "@/domain/export/template";
-import { createTableFixture, exportBytes } from "@/domain/export/testing/fixtures";
 import { buildExpectedItems, detectColumnMapping, readListFile } from ".";
 
 const LIST_TEXT = "Code;Quantity;Description\r\n4006381333931;12;Stift, grün\r\n";
