@@ -90,6 +90,16 @@ it.each([
 	expect(getVisibleValues()).toEqual(expectedValues);
 });
 
+it("ignores the late layout event of a row that a search removed", async () => {
+	await openSession();
+	let cell = screen.getByText("ROW-C");
+	while (cell.props.index === undefined) cell = cell.parent;
+	const { onLayout } = cell.props;
+	await pressButtons("Search codes and notes");
+	await fillField("Search codes and notes", "ROW-A");
+	expect(() => onLayout({ nativeEvent: { layout: { width: 100, height: 100 } } })).not.toThrow();
+});
+
 it("shows control characters as symbols", async () => {
 	await openSession(["01\u001d10\n"]);
 	expect(screen.getByText("01‹GS›10‹LF›")).toBeOnTheScreen();
