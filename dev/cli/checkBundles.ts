@@ -30,7 +30,8 @@ function checkBundle(platform: string): void {
 	const directory = join(OUTPUT_DIRECTORY, "_expo/static/js", platform);
 	const sources: string[] = readdirSync(directory)
 		.filter((fileName) => fileName.endsWith(".map"))
-		.flatMap((fileName) => JSON.parse(readFileSync(join(directory, fileName), "utf8")).sources);
+		.flatMap((fileName) => JSON.parse(readFileSync(join(directory, fileName), "utf8")).sections)
+		.flatMap((section) => section.map.sources);
 	if (!sources.some((source) => /^\/?src\/App\.tsx$/.test(source)))
 		throw new Error(`The ${platform} source map does not list src/App.tsx`);
 	const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
