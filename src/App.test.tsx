@@ -24,6 +24,11 @@ it("keeps unsaved sessions when a screen throws and the user retries", async () 
 	expect(screen.getByText("2 sessions · 0 rows")).toBeOnTheScreen();
 });
 
+it("reports reset settings at launch", async () => {
+	await renderApp(undefined, { storage: new FakeStorage([["settings", "{"]]) });
+	expect(screen.getByRole("status")).toHaveTextContent(/settings were reset/);
+});
+
 it("deletes the files of earlier exports at launch", async () => {
 	const { share } = await renderApp((_stores, services) =>
 		jest.spyOn(services.share, "deleteCachedFiles"),

@@ -10,7 +10,7 @@ import { AppContext, useServices, useSettings } from "@/components/AppContext";
 import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
 import { SheetProvider } from "@/components/ui/SheetProvider";
 import { ToastProvider } from "@/components/ui/Toast";
-import { useSaveRecovery } from "@/components/useSaveRecovery";
+import { useStorageAlerts } from "@/components/useStorageAlerts";
 import { ErrorScreen } from "@/features/error/ErrorScreen";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import type { Services } from "@/services/Services";
@@ -27,7 +27,7 @@ function useSystemColorScheme() {
 }
 
 function Screens() {
-	useSaveRecovery();
+	useStorageAlerts();
 	// This boundary is below the stores, so a retry keeps the changes that are not saved yet.
 	return (
 		<ErrorBoundary renderFallback={renderErrorScreen}>

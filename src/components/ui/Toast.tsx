@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useEffect, useState } from "react";
+import { createContext, type ReactNode, use, useCallback, useEffect, useState } from "react";
 import { View } from "react-native";
 import Animated, { FadeInUp, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -47,7 +47,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 	const styles = useStyles(themedStyles);
 	const insets = useSafeAreaInsets();
 	const [toast, setToast] = useState<ToastContent | null>(null);
-	const showToast: ShowToast = (message, tone = "success") => setToast({ message, tone });
+	// Effects depend on this function, so its identity must not rely on React Compiler.
+	const showToast = useCallback<ShowToast>(
+		(message, tone = "success") => setToast({ message, tone }),
+		[],
+	);
 	useEffect(() => {
 		if (!toast) return;
 		const timeoutMs = toast.tone === "success" ? SUCCESS_TIMEOUT_MS : WARNING_TIMEOUT_MS;

@@ -6,9 +6,9 @@ import { getMatchKey } from "./matchKey";
 /** Distinct codes found of distinct codes expected, whatever their quantity. */
 export type CheckProgress = { expectedCount: number; foundCount: number };
 
-type Tally = { value: string; item: ExpectedItem | null; scannedQuantity: number };
+type CodeComparison = { value: string; item: ExpectedItem | null; scannedQuantity: number };
 
-function getCheckStatus({ item, scannedQuantity }: Tally): CheckStatus {
+function getCheckStatus({ item, scannedQuantity }: CodeComparison): CheckStatus {
 	if (item === null) return "notOnList";
 	if (scannedQuantity === item.quantity) return "matched";
 	return scannedQuantity === 0 ? "missing" : "wrongCount";
@@ -17,7 +17,7 @@ function getCheckStatus({ item, scannedQuantity }: Tally): CheckStatus {
 /** Compares scanned quantities with an expected list, in constant time per change. */
 export class ListCheck {
 	readonly list: ExpectedList;
-	private readonly talliesByMatchKey = new Map<string, Tally>();
+	private readonly comparisonsByMatchKey = new Map<string, CodeComparison>();
 	private expectedCount = 0;
 	private foundCount = 0;
 	private cachedReport: CheckEntry[] | null = null;
@@ -25,8 +25,8 @@ export class ListCheck {
 	constructor(list: ExpectedList, rows: readonly ScanRow[]) {
 		this.list = list;
 		for (const item of list.items) {
-			const tally = { value: item.value, item, scannedQuantity: 0 };
-			this.talliesByMatchKey.set(getMatchKey(item.value), tally);
+			const comparison = { value: item.value, item, scannedQuantity: 0 };
+			this.comparisonsByMatchKey.set(getMatchKey(item.value), comparison);
 			if (item.quantity > 0) this.expectedCount++;
 		}
 		for (const row of rows) this.addQuantity(row.value, row.quantity);
@@ -35,19 +35,23 @@ export class ListCheck {
 	/** `quantityDelta` is negative for a removal. */
 	addQuantity(value: string, quantityDelta: number): void {
 		const matchKey = getMatchKey(value);
-		const tally = this.talliesByMatchKey.get(matchKey) ?? { value, item: null, scannedQuantity: 0 };
-		const wasFound = tally.scannedQuantity > 0;
-		tally.scannedQuantity += quantityDelta;
-		const isFound = tally.scannedQuantity > 0;
-		if (tally.item && tally.item.quantity > 0)
+		const comparison = this.comparisonsByMatchKey.get(matchKey) ?? {
+			value,
+			item: null,
+			scannedQuantity: 0,
+		};
+		const wasFound = comparison.scannedQuantity > 0;
+		comparison.scannedQuantity += quantityDelta;
+		const isFound = comparison.scannedQuantity > 0;
+		if (comparison.item && comparison.item.quantity > 0)
 			this.foundCount += Number(isFound) - Number(wasFound);
-		if (tally.item || isFound) this.talliesByMatchKey.set(matchKey, tally);
-		else this.talliesByMatchKey.delete(matchKey);
+		if (comparison.item || isFound) this.comparisonsByMatchKey.set(matchKey, comparison);
+		else this.comparisonsByMatchKey.delete(matchKey);
 		this.cachedReport = null;
 	}
 
 	findItem(value: string): ExpectedItem | null {
-		return this.talliesByMatchKey.get(getMatchKey(value))?.item ?? null;
+		return this.comparisonsByMatchKey.get(getMatchKey(value))?.item ?? null;
 	}
 
 	getProgress(): CheckProgress {
@@ -59,12 +63,12 @@ export class ListCheck {
 	 * The array is the same until the next change.
 	 */
 	getReport(): readonly CheckEntry[] {
-		this.cachedReport ??= Array.from(this.talliesByMatchKey.values(), (tally) => ({
-			value: tally.value,
-			description: tally.item?.description ?? "",
-			expectedQuantity: tally.item?.quantity ?? 0,
-			scannedQuantity: tally.scannedQuantity,
-			status: getCheckStatus(tally),
+		this.cachedReport ??= Array.from(this.comparisonsByMatchKey.values(), (comparison) => ({
+			value: comparison.value,
+			description: comparison.item?.description ?? "",
+			expectedQuantity: comparison.item?.quantity ?? 0,
+			scannedQuantity: comparison.scannedQuantity,
+			status: getCheckStatus(comparison),
 		}));
 		return this.cachedReport;
 	}
