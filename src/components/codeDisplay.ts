@@ -1,5 +1,5 @@
 import { isTwoDimensional, type RowSymbology } from "@/domain/codes/symbology";
-import { formatVisibleText, truncateText } from "@/domain/text";
+import { ellipsizeText, formatVisibleText } from "@/domain/text";
 import type { IconName } from "./ui/icons";
 
 const MAX_EXCERPT_LENGTH = 120;
@@ -11,6 +11,5 @@ export function getSymbologyIcon(symbology: RowSymbology): IconName {
 
 /** Formats a value for one line of UI, so that text layout never measures 4,000 characters. */
 export function formatValueExcerpt(value: string): string {
-	const excerpt = truncateText(value, MAX_EXCERPT_LENGTH);
-	return formatVisibleText(excerpt) + (excerpt === value ? "" : "…");
+	return formatVisibleText(ellipsizeText(value, MAX_EXCERPT_LENGTH));
 }

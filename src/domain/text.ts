@@ -17,6 +17,13 @@ export function truncateText(text: string, maxLength: number): string {
 	return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join("");
 }
 
+/** Truncates `text` to `maxLength` code points, and appends an ellipsis if that shortened it. */
+export function ellipsizeText(text: string, maxLength: number): string {
+	// A code point has at most two code units, so the slice bounds the cost for a very long `text`.
+	const excerpt = truncateText(text.slice(0, 2 * maxLength), maxLength);
+	return excerpt === text ? text : `${excerpt}…`;
+}
+
 const CONTROL_CHARACTER_NAMES =
 	"NUL SOH STX ETX EOT ENQ ACK BEL BS TAB LF VT FF CR SO SI DLE DC1 DC2 DC3 DC4 NAK SYN ETB CAN EM SUB ESC FS GS RS US".split(
 		" ",

@@ -19,14 +19,13 @@ type NewSession = Partial<
 	Pick<SessionContent, "name" | "sourceSessionIds" | "rows" | "expectedList">
 >;
 
+function pickSessionFields({ id, name, createdAt, updatedAt, sourceSessionIds }: Session): Session {
+	return { id, name, createdAt, updatedAt, sourceSessionIds };
+}
+
 function createSummary(session: Session, table: RowTable): SessionSummary {
-	const { id, name, createdAt, updatedAt, sourceSessionIds } = session;
 	return {
-		id,
-		name,
-		createdAt,
-		updatedAt,
-		sourceSessionIds,
+		...pickSessionFields(session),
 		...table.getTotals(),
 		chunkCount: table.getChunkCount(),
 		checkProgress: table.getListCheck()?.getProgress() ?? null,
@@ -76,18 +75,10 @@ export class SessionStore {
 	}
 
 	getContent(sessionId: string): SessionContent {
-		const { id, name, createdAt, updatedAt, sourceSessionIds } = this.getSummary(sessionId);
+		const session = pickSessionFields(this.getSummary(sessionId));
 		const table = this.getTable(sessionId);
 		const expectedList = table.getListCheck()?.list ?? null;
-		return {
-			id,
-			name,
-			createdAt,
-			updatedAt,
-			sourceSessionIds,
-			rows: table.getRows(),
-			expectedList,
-		};
+		return { ...session, rows: table.getRows(), expectedList };
 	}
 
 	/** Loads the rows and repairs the summary, which is stale after a kill between two writes. */

@@ -2,16 +2,15 @@ import { ScrollView, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import type { ExportPreview } from "@/domain/export/output";
 import type { Cell } from "@/domain/export/table";
-import { formatVisibleText, truncateText } from "@/domain/text";
+import { ellipsizeText, formatVisibleText } from "@/domain/text";
 import { createThemedStyles, useStyles } from "@/theme/ThemeContext";
 
 const MAX_LINE_LENGTH = 300;
 const MAX_CELL_LENGTH = 40;
 
 function formatExcerpt(text: string, maxLength: number): string {
-	const excerpt = truncateText(text, maxLength);
 	// A tab is shown as the space that it produces.
-	return excerpt.split("\t").map(formatVisibleText).join("\t") + (excerpt === text ? "" : "…");
+	return ellipsizeText(text, maxLength).split("\t").map(formatVisibleText).join("\t");
 }
 
 /** Laid out by column, so that each column takes the width of its longest cell. */

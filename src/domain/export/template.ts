@@ -1,3 +1,5 @@
+import { isOneOf, isRecord } from "@/domain/guards";
+
 export const FILE_TYPES = ["csv", "xlsx", "json", "txt"] as const;
 
 export type FileType = (typeof FILE_TYPES)[number];
@@ -129,17 +131,16 @@ function hasEveryColumnOnce(columns: unknown): boolean {
 
 /** Checks the shape of stored data. `validateTemplate` checks the field values. */
 export function isExportTemplate(value: unknown): value is ExportTemplate {
-	if (typeof value !== "object" || value === null) return false;
-	const template: Partial<Record<keyof ExportTemplate, unknown>> = value;
 	return (
-		typeof template.id === "string" &&
-		typeof template.name === "string" &&
-		FILE_TYPES.some((fileType) => fileType === template.fileType) &&
-		hasEveryColumnOnce(template.columns) &&
-		typeof template.separator === "string" &&
-		typeof template.dateFormat === "string" &&
-		typeof template.includeHeader === "boolean" &&
-		typeof template.escapeFormulas === "boolean" &&
-		typeof template.builtIn === "boolean"
+		isRecord(value) &&
+		typeof value.id === "string" &&
+		typeof value.name === "string" &&
+		isOneOf(FILE_TYPES, value.fileType) &&
+		hasEveryColumnOnce(value.columns) &&
+		typeof value.separator === "string" &&
+		typeof value.dateFormat === "string" &&
+		typeof value.includeHeader === "boolean" &&
+		typeof value.escapeFormulas === "boolean" &&
+		typeof value.builtIn === "boolean"
 	);
 }

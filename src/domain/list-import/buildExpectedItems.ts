@@ -1,5 +1,5 @@
 import type { ExpectedItem } from "@/domain/expected-list/expectedList";
-import { getMatchKey } from "@/domain/expected-list/matchKey";
+import { mergeExpectedItem } from "@/domain/expected-list/mergeExpectedItem";
 import { MAX_NOTE_LENGTH, MAX_QUANTITY, MAX_ROW_COUNT } from "@/domain/limits";
 import { formatInteger, truncateText } from "@/domain/text";
 import { UserError } from "@/domain/UserError";
@@ -28,15 +28,7 @@ export function buildExpectedItems(table: ListTable, mapping: ColumnMapping): Ex
 	const itemsByKey = new Map<string, ExpectedItem>();
 	for (const row of itemRows) {
 		const item = parseItem(row, mapping);
-		const key = getMatchKey(item.value);
-		const firstItem = itemsByKey.get(key);
-		if (!firstItem) {
-			itemsByKey.set(key, item);
-			continue;
-		}
-		firstItem.quantity += item.quantity;
-		firstItem.description ||= item.description;
-		if (firstItem.quantity > MAX_QUANTITY) {
+		if (mergeExpectedItem(itemsByKey, item).quantity > MAX_QUANTITY) {
 			throw createLineError(
 				row.lineNumber,
 				`the quantities of ${formatExcerpt(item.value)} add up to more than ${formatInteger(MAX_QUANTITY)}. Correct them, or choose another quantity column.`,

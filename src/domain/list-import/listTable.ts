@@ -1,4 +1,4 @@
-import { formatVisibleText, truncateText } from "@/domain/text";
+import { ellipsizeText, formatVisibleText } from "@/domain/text";
 import { UserError } from "@/domain/UserError";
 
 /** `lineNumber` is the 1-based line of the source text, or the row number of the worksheet. */
@@ -55,8 +55,7 @@ export function getColumnPreviews(table: ListTable, hasHeader: boolean): ColumnP
 
 /** Quotes `text` for a message, truncated to MAX_EXCERPT_LENGTH. */
 export function formatExcerpt(text: string): string {
-	const excerpt = truncateText(text.slice(0, 2 * MAX_EXCERPT_LENGTH), MAX_EXCERPT_LENGTH);
-	return `“${formatVisibleText(excerpt)}${excerpt === text ? "" : "…"}”`;
+	return `“${formatVisibleText(ellipsizeText(text, MAX_EXCERPT_LENGTH))}”`;
 }
 
 export function formatRowExcerpt(row: ListRow): string {

@@ -17,6 +17,7 @@ export function mergeRows(rows: readonly RowContent[]): RowContent {
 		quantity += row.quantity;
 		if (row.scannedAt < scannedAt) scannedAt = row.scannedAt;
 		if (symbology === "manual") symbology = row.symbology;
+		// Further notes would be truncated anyway, and the bound keeps `includes` from being quadratic.
 		const canAddNote = row.note !== "" && notes.length < MAX_NOTE_LENGTH;
 		if (canAddNote && !notes.includes(row.note)) notes.push(row.note);
 	}
